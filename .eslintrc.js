@@ -30,10 +30,13 @@ const restrictImports = (directories, modules = []) => ({
   '@typescript-eslint/no-restricted-imports': [
     'error',
     {
-      paths: [...BARREL_MODULES, ...modules],
+      paths: [
+        ...BARREL_MODULES,
+        ...modules.map(name => ({ name, message: 'Only src/native imports native-only modules.' })),
+      ],
       patterns: [
         {
-          regex: `^(\\.\\./)+(${directories.join('|')})/`,
+          group: directories.map(directory => `../**/${directory}/**`),
           message: `Imports point one way: ${LAYERS.join(' > ')}.`,
           allowTypeImports: true,
         },
