@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { RADIUS, SIZES, SPACING } from '../theme/tokens';
+import { Icon } from './Icon';
+import { ScalePressable } from './ScalePressable';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+type ToastProps = {
+  icon: LucideIcon;
+  message: string;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+};
+
+/** The pill only. Its owner positions it and decides how long it stays. */
+export const Toast = ({ icon, message, action, style, testID }: ToastProps): ReactElement => {
+  const styles = useStyles();
+  useAnnouncement(message);
+  return (
+    <View role="status" aria-live="polite" style={[styles.toast, style]} testID={testID}>
+      <Icon icon={icon} tone="onInverseSurface" size={20} />
+      <Text tone="onInverseSurface" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <ScalePressable
+          aria-label={action.label}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
+          <Text variant="bodyStrong" tone="onInverseSurface">
+            {action.label}
+          </Text>
+        </ScalePressable>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colours, shadows }) => ({
+  toast: {
+    alignItems: 'center',
+    backgroundColor: colours.inverseSurface,
+    borderRadius: RADIUS.control,
+    boxShadow: shadows.raised,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    minHeight: SIZES.control,
+    paddingHorizontal: SPACING.lg,
+  },
+  message: { flex: 1, paddingVertical: SPACING.md },
+  action: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+  },
+}));

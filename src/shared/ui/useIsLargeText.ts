@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+const LARGE_FONT_SCALE = 1.3;
+
+/** True when the phone's text size needs side-by-side content to stack. */
+export const useIsLargeText = (): boolean => useWindowDimensions().fontScale > LARGE_FONT_SCALE;
