@@ -14,11 +14,12 @@ export type AvatarProps = {
 };
 
 const INITIAL_TO_SIZE_RATIO = 0.42;
+const MIN_FONT_SIZE = 11;
 
 /** Hidden from screen readers: the text or the control around it names the member. */
 export const Avatar = ({ name, colour, size = 40 }: AvatarProps): ReactElement => {
   const backgroundColor = HUE_FILLS[getHue(colour)];
-  const fontSize = Math.round(size * INITIAL_TO_SIZE_RATIO);
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * INITIAL_TO_SIZE_RATIO));
   return (
     <View aria-hidden style={[styles.circle, { backgroundColor, height: size, width: size }]}>
       <Text

@@ -33,7 +33,7 @@ export const Badge = ({ label, hue, icon }: BadgeProps): ReactElement => {
 
 const styles = StyleSheet.create({
   // Keeps the pill as narrow as its text in a column, without overriding alignment in a row.
-  container: { flexDirection: 'row', flexShrink: 1 },
+  container: { flexDirection: 'row', maxWidth: '100%' },
   pill: {
     alignItems: 'center',
     borderRadius: RADIUS.cell,

@@ -63,6 +63,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     backgroundColor: colours.surface,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
+    boxShadow: `0 -1px 0 ${colours.border}`,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,

@@ -1,9 +1,30 @@
-import { Portal } from '@gorhom/portal';
-import { type ReactElement, useEffect, useId, useRef, useState } from 'react';
+import { usePortal } from '@gorhom/portal';
+import { type ReactElement, useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ANIMATION_DURATION_MS } from '../theme/tokens';
 import { OverlayLayer, type OverlayProps } from './OverlayLayer';
+
+/**
+ * `Portal` of @gorhom/portal forwards its children in a passive effect. A controlled text input
+ * then receives a stale value and drops keystrokes, so this uses a layout effect.
+ */
+const OverlayPortal = (props: OverlayProps): null => {
+  const id = useId();
+  const { updatePortal, removePortal } = usePortal();
+  const lastOpenProps = useRef(props);
+
+  useLayoutEffect(() => {
+    if (props.isOpen) {
+      lastOpenProps.current = props;
+    }
+    updatePortal(id, <OverlayLayer key={id} {...lastOpenProps.current} isOpen={props.isOpen} />);
+  }, [id, props, updatePortal]);
+
+  useLayoutEffect(() => () => removePortal(id), [id, removePortal]);
+
+  return null;
+};
 
 /**
  * The base of `Sheet` and `Dialog`. It mounts its content afresh on every opening, and keeps the
@@ -11,43 +32,30 @@ import { OverlayLayer, type OverlayProps } from './OverlayLayer';
  */
 export const Overlay = (props: OverlayProps): ReactElement | null => {
   const { isOpen } = props;
-  const id = useId();
+  const [phase, setPhase] = useState<'closed' | 'closing' | 'open'>('closed');
   const [openCount, setOpenCount] = useState(0);
-  const [wasOpen, setWasOpen] = useState(false);
-  const [isMounted, setIsMounted] = useState(false);
-  const lastOpenProps = useRef(props);
 
-  if (isOpen !== wasOpen) {
-    setWasOpen(isOpen);
-    setIsMounted(true);
-    setOpenCount(isOpen ? openCount + 1 : openCount);
+  if (isOpen && phase !== 'open') {
+    setPhase('open');
+    setOpenCount(openCount + 1);
+  } else if (!isOpen && phase === 'open') {
+    setPhase('closing');
   }
 
   useEffect(() => {
-    if (isOpen) {
-      lastOpenProps.current = props;
-    }
-  });
-
-  useEffect(() => {
-    if (!isMounted) {
+    if (phase !== 'closing') {
       return;
     }
-    Keyboard.dismiss();
-    if (isOpen) {
-      return;
-    }
-    const timer = setTimeout(() => setIsMounted(false), ANIMATION_DURATION_MS);
+    const timer = setTimeout(() => setPhase('closed'), ANIMATION_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isMounted, isOpen]);
+  }, [phase]);
 
-  if (!isMounted) {
-    return null;
-  }
-  const key = `${id}${openCount}`;
-  return (
-    <Portal key={key}>
-      <OverlayLayer key={key} {...(isOpen ? props : lastOpenProps.current)} isOpen={isOpen} />
-    </Portal>
-  );
+  // A layout effect runs before the content mounts, so an input with `autoFocus` keeps its focus.
+  useLayoutEffect(() => {
+    if (phase !== 'closed') {
+      Keyboard.dismiss();
+    }
+  }, [phase]);
+
+  return phase === 'closed' ? null : <OverlayPortal key={openCount} {...props} />;
 };

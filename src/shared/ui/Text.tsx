@@ -28,6 +28,7 @@ export const Text = ({
   return (
     <NativeText
       role={isHeader ? 'heading' : undefined}
+      aria-level={isHeader ? 1 : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.text, TYPOGRAPHY[variant], { color }, isCentred && styles.centred, style]}
       {...textProps}

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { RADIUS, SIZES, SPACING } from '../theme/tokens';
+import { RADIUS, SCREEN_GUTTER, SIZES, SPACING } from '../theme/tokens';
 import { formatWeekday } from '../time/format';
-import { listWeekdays, type Weekday } from '../time/localDate';
+import { DAYS_PER_WEEK, listWeekdays, type Weekday } from '../time/localDate';
 import { Field } from './Field';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 import { toggleItem } from './toggleItem';
+import { useIsLargeText } from './useIsLargeText';
 
 type WeekdayPickerProps = {
   label: string;
@@ -19,6 +20,10 @@ type WeekdayPickerProps = {
   error?: string;
 };
 
+/** Seven touch targets inside a card. */
+const MIN_SINGLE_ROW_SCREEN_WIDTH =
+  DAYS_PER_WEEK * SIZES.touchTarget + 2 * (SCREEN_GUTTER + SPACING.lg);
+
 export const WeekdayPicker = ({
   label,
   value,
@@ -27,6 +32,8 @@ export const WeekdayPicker = ({
   error,
 }: WeekdayPickerProps): ReactElement => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_ROW_SCREEN_WIDTH || isLargeText;
   return (
     <Field label={label} error={error}>
       <View role="group" aria-label={label} style={styles.group}>
@@ -39,7 +46,7 @@ export const WeekdayPicker = ({
               aria-label={formatWeekday(weekday, 'weekday')}
               aria-checked={isSelected}
               onPress={() => onChange(toggleItem(value, weekday).sort())}
-              style={styles.target}
+              style={[styles.target, isNarrow && styles.targetInTwoRows]}
             >
               <View style={[styles.day, isSelected && styles.selected]}>
                 <Text variant="captionStrong" tone={isSelected ? 'onAccent' : 'secondary'}>
@@ -56,7 +63,8 @@ export const WeekdayPicker = ({
 
 const useStyles = createThemedStyles(({ colours }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
-  target: { flexGrow: 1, minWidth: SIZES.touchTarget, padding: 2 },
+  target: { padding: 2, width: '14.28%' },
+  targetInTwoRows: { width: '25%' },
   day: {
     alignItems: 'center',
     backgroundColor: colours.inputBackground,
