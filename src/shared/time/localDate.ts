@@ -31,7 +31,7 @@ export const toLocalDate = (date: Date): LocalDate =>
   )}`;
 
 export const addDaysToDate = (date: LocalDate, dayCount: number): LocalDate =>
-  toLocalDate(addDays(parseLocalDate(date), dayCount));
+  dayCount === 0 ? date : toLocalDate(addDays(parseLocalDate(date), dayCount));
 
 /** Uses the last day of the resulting month when that month is shorter. */
 export const addMonthsToDate = (date: LocalDate, monthCount: number): LocalDate =>
