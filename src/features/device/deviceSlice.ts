@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { doseMonthRecovered } from '../doses/doseActions';
+import { memberDeleted } from '../members/memberActions';
+import { DEFAULT_DEVICE, type Device } from './deviceSchema';
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: DEFAULT_DEVICE,
+  reducers: {
+    deviceUpdated: (device, action: PayloadAction<Partial<Device>>) => {
+      Object.assign(device, action.payload);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(doseMonthRecovered, (device, action) => {
+        device.recoveredKeys.push(action.payload.key);
+      })
+      .addCase(memberDeleted, (device, action) => {
+        delete device.pinAttemptsByMemberId[action.payload.memberId];
+      }),
+});
+
+export const { deviceUpdated } = deviceSlice.actions;

@@ -1,0 +1,123 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
+import { hasSameJson } from '../../shared/lib/records';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  type LocalDate,
+  parseLocalDate,
+} from '../../shared/time/localDate';
+import { getDatePart } from '../../shared/time/localDateTime';
+import {
+  type CalendarEvent,
+  type EventException,
+  type EventInput,
+  type EventOverride,
+  OCCURRENCE_FIELDS,
+} from './eventSchema';
+import { createOccurrence, occursOn } from './occurrences';
+import { countOccurrencesBefore, getOccurrenceDate } from './recurrence';
+import type { Recurrence } from './recurrenceSchema';
+
+export type EditScope = 'this' | 'following' | 'all';
+
+/** An override holds all of these or none, so that a series edit cannot invert start and end. */
+const TIME_FIELDS: string[] = ['start', 'end', 'allDay'];
+
+export const getFirstDate = ({ start, recurrence }: EventInput): LocalDate =>
+  recurrence ? getOccurrenceDate(getDatePart(start), recurrence, 0) : getDatePart(start);
+
+/** Clears the fields that the frequency and the ending do not use. */
+export const normaliseRecurrence = (recurrence: Recurrence, startDate: LocalDate): Recurrence => {
+  const { freq, endType, dayOfMonth } = recurrence;
+  const weekdayOrdinal = freq === 'monthly' ? recurrence.weekdayOrdinal : null;
+  const start = parseLocalDate(startDate);
+  const isByDate = (freq === 'monthly' || freq === 'yearly') && weekdayOrdinal === null;
+  const isStartClamped =
+    start.getDate() === getDaysInMonth(start) && start.getDate() < (dayOfMonth ?? 0);
+  return {
+    ...recurrence,
+    weekdays: freq === 'weekly' || weekdayOrdinal !== null ? recurrence.weekdays : [],
+    weekdayOrdinal,
+    dayOfMonth: isByDate && isStartClamped ? dayOfMonth : null,
+    until: endType === 'until' ? recurrence.until : null,
+    count: endType === 'count' ? recurrence.count : null,
+  };
+};
+
+/** Returns the part of a series before the occurrence on `date`. */
+export const getSeriesBefore = (event: CalendarEvent, date: LocalDate): CalendarEvent => ({
+  ...event,
+  recurrence: event.recurrence && {
+    ...event.recurrence,
+    endType: 'until',
+    until: addDaysToDate(date, -1),
+    count: null,
+  },
+});
+
+/** Returns the part of a series from the occurrence on `date`, with the remaining count. */
+export const getSeriesFrom = (event: CalendarEvent, date: LocalDate): CalendarEvent => {
+  const { recurrence } = event;
+  if (!recurrence) {
+    return event;
+  }
+  const startDate = getDatePart(event.start);
+  const { start, end } = createOccurrence(event, date);
+  const remainingRecurrence = {
+    ...recurrence,
+    dayOfMonth: recurrence.dayOfMonth ?? parseLocalDate(startDate).getDate(),
+    count:
+      recurrence.count && recurrence.count - countOccurrencesBefore(startDate, recurrence, date),
+  };
+  return { ...event, start, end, recurrence: normaliseRecurrence(remainingRecurrence, date) };
+};
+
+const listChangedFields = (before: EventInput, after: EventInput): string[] => {
+  const fields = OCCURRENCE_FIELDS.filter(field => !hasSameJson(before[field], after[field]));
+  return fields.some(field => TIME_FIELDS.includes(field)) ? [...fields, ...TIME_FIELDS] : fields;
+};
+
+const filterFields = (values: EventOverride, isKept: (field: string) => boolean): EventOverride =>
+  Object.fromEntries(Object.entries(values).filter(([field]) => isKept(field)));
+
+/** Returns only the fields that differ, so that later edits to the series reach the others. */
+export const createOverride = (seriesValues: EventInput, input: EventInput): EventOverride => {
+  const changedFields = listChangedFields(seriesValues, input);
+  return filterFields(input, field => changedFields.includes(field));
+};
+
+/**
+ * Moves the exceptions of `before` to `after`. Each keeps its date while the series still occurs
+ * on it, and follows a series that moved by a few days. The occurrence on `editedDate`, which the
+ * user opened, gives up its own values for the fields that the edit changed.
+ */
+export const carryExceptions = (
+  exceptions: EventException[],
+  before: CalendarEvent,
+  after: CalendarEvent,
+  editedDate: LocalDate,
+): EventException[] => {
+  if (!after.recurrence) {
+    return [];
+  }
+  const changedFields = listChangedFields(before, after);
+  const shiftDays = countDaysBetween(getFirstDate(before), getFirstDate(after));
+  const hasMoved = Math.abs(shiftDays) < DAYS_PER_WEEK && !occursOn(before, getFirstDate(after));
+
+  const findNewDate = (date: LocalDate): LocalDate | undefined => {
+    const shiftedDate = addDaysToDate(date, shiftDays);
+    const canShift = hasMoved && !occursOn(before, shiftedDate);
+    return (canShift ? [date, shiftedDate] : [date]).find(newDate => occursOn(after, newDate));
+  };
+
+  return exceptions.flatMap(exception => {
+    const occurrenceDate = findNewDate(exception.occurrenceDate);
+    const override =
+      exception.override && exception.occurrenceDate === editedDate
+        ? filterFields(exception.override, field => !changedFields.includes(field))
+        : exception.override;
+    return occurrenceDate ? [{ ...exception, eventId: after.id, occurrenceDate, override }] : [];
+  });
+};
