@@ -1,6 +1,6 @@
 import { AppRegistry, DeviceEventEmitter, NativeModules } from 'react-native';
 
-import { flushPromises } from '../../test/native/loadNotifier';
+import { flushPromises } from '../../test/native/mockNativeModules';
 
 const nativeModule = {
   addListener: jest.fn(),

@@ -1,4 +1,5 @@
-import { loadNotifier, PLATFORMS } from '../../../test/native/loadNotifier';
+import { loadNotifier } from '../../../test/native/loadNotifier';
+import { PLATFORMS } from '../../../test/native/mockNativeModules';
 import { NOTIFICATION_BUTTONS } from '../../shared/services/Notifier';
 
 /** Returns, for each button that the system would show, its title and whether it opens the app. */

@@ -1,10 +1,5 @@
-import {
-  createRequest,
-  createSettings,
-  loadNotifier,
-  NOW_MS,
-  PLATFORMS,
-} from '../../../test/native/loadNotifier';
+import { createRequest, loadNotifier } from '../../../test/native/loadNotifier';
+import { createSettings, NOW_MS, PLATFORMS } from '../../../test/native/mockNativeModules';
 import { NOTIFICATION_BUTTONS, NOTIFICATION_KINDS } from '../../shared/services/Notifier';
 import { toInstant } from '../../shared/time/instant';
 

@@ -1,10 +1,5 @@
-import {
-  createRequest,
-  flushPromises,
-  loadNotifier,
-  NOW_MS,
-  PLATFORMS,
-} from '../../../test/native/loadNotifier';
+import { createRequest, loadNotifier } from '../../../test/native/loadNotifier';
+import { flushPromises, NOW_MS, PLATFORMS } from '../../../test/native/mockNativeModules';
 import { toInstant } from '../../shared/time/instant';
 
 const EVENT_TYPE = { dismissed: 0, press: 1, actionPress: 2, delivered: 3, triggerCreated: 7 };

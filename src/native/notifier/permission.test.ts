@@ -1,4 +1,5 @@
-import { createSettings, loadNotifier } from '../../../test/native/loadNotifier';
+import { loadNotifier } from '../../../test/native/loadNotifier';
+import { createSettings } from '../../../test/native/mockNativeModules';
 
 const loadDeniedNotifier = options => {
   const launch = loadNotifier('android', options);
