@@ -11,6 +11,7 @@ export const SIZES = {
   touchTarget: 44,
   control: 48,
   floatingButton: 56,
+  tabBar: 60,
   icon: 22,
   smallIcon: 16,
 } as const;

@@ -1,0 +1,67 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { undoDose } from '../../features/doses/doseThunks';
+import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import {
+  selectToasts,
+  type Toast as ToastRecord,
+  toastDismissed,
+} from '../../features/toasts/toastsSlice';
+import { useServices } from '../../shared/services/ServicesContext';
+import { SCREEN_GUTTER, SIZES, SPACING } from '../../shared/theme/tokens';
+import { Toast } from '../../shared/ui/Toast';
+
+type ToastHostProps = { hasFloatingButton: boolean };
+
+const MAX_VISIBLE_COUNT = 3;
+const ICONS = { success: CircleCheck, error: CircleAlert };
+
+const ExpiringToast = ({ id, message, tone, expiresAtMs, undo }: ToastRecord): ReactElement => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { clock } = useServices();
+  const remainingMs = expiresAtMs - clock.getCurrentTimeMs();
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => dispatch(toastDismissed(id)), remainingMs);
+    return () => clearTimeout(timeoutId);
+  }, [dispatch, id, remainingMs]);
+
+  const action = undo && {
+    label: t('undo'),
+    onPress: () => {
+      dispatch(toastDismissed(id));
+      dispatch(undoDose(undo));
+    },
+  };
+  return <Toast icon={ICONS[tone]} message={message} action={action} />;
+};
+
+/** Stacks the toasts above the tab bar or a form's footer, so that each dose keeps its Undo. */
+export const ToastHost = ({ hasFloatingButton }: ToastHostProps): ReactElement => {
+  const toasts = useAppSelector(selectToasts);
+  const bottom = useSafeAreaInsets().bottom + SIZES.tabBar + SPACING.lg + SPACING.xs;
+  return (
+    <View style={[styles.host, hasFloatingButton && styles.besideButton, { bottom }]}>
+      {toasts.slice(-MAX_VISIBLE_COUNT).map(toast => (
+        <ExpiringToast key={toast.id} {...toast} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  host: {
+    gap: SPACING.sm,
+    left: SCREEN_GUTTER,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: SCREEN_GUTTER,
+  },
+  besideButton: { right: SPACING.lg + SIZES.floatingButton + SPACING.sm },
+});
