@@ -44,6 +44,7 @@ const buildPlatform = platform => {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(BUILD_DIRECTORY, `${platform}-assets`)}`,
   ]);
   const modulePaths = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8')).sources;
   checkModules(platform, modulePaths);
