@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { ReminderProblem } from '../../features/notifications/reminderStatusSelectors';
+import { fixReminderProblem } from '../../features/notifications/reminderStatusThunks';
+import { useAppDispatch } from '../../features/store/hooks';
+import type { ThemeHue } from '../../shared/theme/themes';
+import { Banner } from '../../shared/ui/Banner';
+
+type ReminderProblemBannerProps = { problem: ReminderProblem; style?: StyleProp<ViewStyle> };
+
+const APPEARANCES: Record<ReminderProblem, { icon: LucideIcon; hue: ThemeHue }> = {
+  permission: { icon: BellOff, hue: 'warning' },
+  channel: { icon: BellOff, hue: 'warning' },
+  scheduling: { icon: TriangleAlert, hue: 'danger' },
+  exactAlarms: { icon: AlarmClockOff, hue: 'warning' },
+  battery: { icon: BatteryMedium, hue: 'accent' },
+};
+
+export const ReminderProblemBanner = ({
+  problem,
+  style,
+}: ReminderProblemBannerProps): ReactElement => {
+  const { t } = useTranslation('reminders');
+  const dispatch = useAppDispatch();
+  return (
+    <Banner
+      {...APPEARANCES[problem]}
+      title={t(`problem.${problem}.title`)}
+      message={t(`problem.${problem}.message`)}
+      action={{
+        label: t(`problem.${problem}.action`),
+        onPress: () => dispatch(fixReminderProblem(problem)),
+      }}
+      style={style}
+    />
+  );
+};
