@@ -16,7 +16,7 @@ const pinAttemptsSchema = z.object({
 /** State that belongs to this phone and is never part of a backup. */
 export const deviceSchema = z.object({
   hasAskedPermission: z.boolean(),
-  /** Set by an import, because a backup holds no PINs. */
+  /** Set by an import, which holds no PINs, and by adding a child while a parent has none. */
   shouldOfferPins: z.boolean(),
   pinAttemptsByMemberId: z.record(z.string(), pinAttemptsSchema),
   /** Notification actions that the active child may not perform, until a parent confirms them. */

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { doseMonthRecovered } from '../doses/doseActions';
-import { memberDeleted } from '../members/memberActions';
+import { memberAdded, memberDeleted } from '../members/memberActions';
+import { memberSaved } from '../members/membersSlice';
 import { DEFAULT_DEVICE, type Device } from './deviceSchema';
 
 export const deviceSlice = createSlice({
@@ -16,6 +17,13 @@ export const deviceSlice = createSlice({
     builder
       .addCase(doseMonthRecovered, (device, action) => {
         device.recoveredKeys.push(action.payload.key);
+      })
+      .addCase(memberAdded, (device, action) => {
+        device.shouldOfferPins ||= action.payload.shouldOfferPins;
+      })
+      // Whoever may save a member may also reset their PIN, so a save ends the lockout.
+      .addCase(memberSaved, (device, action) => {
+        delete device.pinAttemptsByMemberId[action.payload.id];
       })
       .addCase(memberDeleted, (device, action) => {
         delete device.pinAttemptsByMemberId[action.payload.memberId];

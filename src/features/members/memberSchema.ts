@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getYear, type LocalDate } from '../../shared/time/localDate';
 import { instantSchema } from '../../shared/time/schemas';
 import {
   createRequiredTextSchema,
@@ -10,11 +11,13 @@ import { i18n } from '../localisation/i18n';
 
 export const MEMBER_ROLES = ['parent', 'child'] as const;
 
+const MIN_BIRTH_YEAR = 1900;
+
 export const memberInputSchema = z.object({
   name: createRequiredTextSchema(40, i18n.t('errors:field.memberName')),
   role: z.enum(MEMBER_ROLES),
   colour: z.string().regex(/^#[0-9a-f]{6}$/i),
-  birthYear: createWholeNumberSchema(1900, 2999).nullable().default(null),
+  birthYear: createWholeNumberSchema(MIN_BIRTH_YEAR, 2999).nullable().default(null),
 });
 
 export const memberSchema = z.object({
@@ -24,6 +27,15 @@ export const memberSchema = z.object({
   recoveryCodeHash: z.string().nullable().default(null),
   createdAt: instantSchema,
 });
+
+/** Applies on entry only, so that a wrong clock cannot make stored members invalid. */
+export const createBirthYearSchema = (today: LocalDate): z.ZodNullable<z.ZodInt> => {
+  const message = i18n.t('errors:field.birthYear', { min: MIN_BIRTH_YEAR, max: getYear(today) });
+  return z.int(message).min(MIN_BIRTH_YEAR, message).max(getYear(today), message).nullable();
+};
+
+export const createMemberInputSchema = (today: LocalDate): z.ZodType<MemberInput> =>
+  memberInputSchema.extend({ birthYear: createBirthYearSchema(today) });
 
 export type MemberInput = z.infer<typeof memberInputSchema>;
 export type Member = z.infer<typeof memberSchema>;

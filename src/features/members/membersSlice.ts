@@ -1,7 +1,7 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
 import { omitByIds, upsertById } from '../../shared/lib/records';
-import { memberDeleted } from './memberActions';
+import { memberAdded, memberDeleted } from './memberActions';
 import type { Member } from './memberSchema';
 
 export const membersSlice = createSlice({
@@ -12,9 +12,11 @@ export const membersSlice = createSlice({
       upsertById(current(members), [action.payload]),
   },
   extraReducers: builder =>
-    builder.addCase(memberDeleted, (members, action) =>
-      omitByIds(current(members), [action.payload.memberId]),
-    ),
+    builder
+      .addCase(memberAdded, (members, action) => [...current(members), action.payload.member])
+      .addCase(memberDeleted, (members, action) =>
+        omitByIds(current(members), [action.payload.memberId]),
+      ),
 });
 
 export const { memberSaved } = membersSlice.actions;

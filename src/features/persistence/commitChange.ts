@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { AppThunk } from '../../app/store';
 import { ChangeError } from './ChangeError';
-import { collectionsReplaced, pickCollections } from './collections';
+import { type Collections, collectionsReplaced, pickCollections } from './collections';
 import { serialiseChanges } from './storageFormat';
 
 /** Android accepts a value over about 2 MB, but can never read it back. */
@@ -36,4 +36,18 @@ export const commitChange =
       dispatch(collectionsReplaced(previous));
       throw error instanceof ChangeError ? error : new ChangeError('storageFailed');
     }
+  };
+
+/**
+ * Writes `changes` first and shows them afterwards. Use it when showing them unmounts the form,
+ * whose text a rollback could not bring back. Call it from within a queued task.
+ */
+export const commitCollections =
+  (changes: Partial<Collections>): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { storage }) => {
+    const previous = pickCollections(getState());
+    await storage.setMany(serialiseChanges(previous, { ...previous, ...changes })).catch(() => {
+      throw new ChangeError('storageFailed');
+    });
+    dispatch(collectionsReplaced(changes));
   };

@@ -55,6 +55,8 @@ export const listWeekdays = (weekStart: Weekday): Weekday[] =>
     (_, index) => ((weekStart + index) % DAYS_PER_WEEK) as Weekday,
   );
 
+export const getYear = (date: LocalDate): number => Number(date.slice(0, 4));
+
 /** Accepts a `LocalDate` or a `LocalDateTime`. */
 export const getMonth = (date: string): LocalMonth => date.slice(0, 7);
 
