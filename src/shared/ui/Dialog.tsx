@@ -17,6 +17,7 @@ export type DialogButton = {
   onPress?: () => void;
   /** Defaults to `secondary`. */
   variant?: ButtonVariant;
+  isDisabled?: boolean;
   testID?: string;
 };
 
