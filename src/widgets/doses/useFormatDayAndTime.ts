@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { selectToday } from '../../features/clock/clockSlice';
+import { formatDay } from '../../features/localisation/formatDay';
+import { useAppSelector } from '../../features/store/hooks';
+import { getDatePart, getTimePart, type LocalDateTime } from '../../shared/time/localDateTime';
+import { useFormatTime } from '../../shared/time/useFormatTime';
+
+type FormatDayAndTime = (dateTime: LocalDateTime, style?: 'standalone' | 'inline') => string;
+
+/** Returns a formatter for "today at 08:04" and "Tue 12 Jan at 17:30". */
+export const useFormatDayAndTime = (): FormatDayAndTime => {
+  const { t } = useTranslation('notifications');
+  const today = useAppSelector(selectToday);
+  const formatTime = useFormatTime();
+  return (dateTime, style = 'inline') =>
+    t('dayAndTime', {
+      day: formatDay(getDatePart(dateTime), today, style),
+      time: formatTime(getTimePart(dateTime)),
+    });
+};
