@@ -11,7 +11,7 @@ import {
   positiveQuantitySchema,
 } from '../localisation/fieldSchemas';
 import { i18n } from '../localisation/i18n';
-import { getOccurrenceDate } from './recurrence';
+import { endsBeforeFirstDate } from './recurrence';
 import { recurrenceSchema } from './recurrenceSchema';
 
 export const EVENT_CATEGORIES = ['health', 'sports', 'pharmacy', 'other'] as const;
@@ -56,9 +56,7 @@ export const eventInputSchema = z
   .refine(hasOrderedTimes, END_BEFORE_START_ISSUE)
   .refine(({ allDay, start, end }) => !allDay || start !== end, END_BEFORE_START_ISSUE)
   .refine(
-    ({ start, recurrence }) =>
-      recurrence?.endType !== 'until' ||
-      getOccurrenceDate(getDatePart(start), recurrence, 0) <= (recurrence.until ?? ''),
+    ({ start, recurrence }) => !recurrence || !endsBeforeFirstDate(getDatePart(start), recurrence),
     { path: ['recurrence', 'until'], error: i18n.t('errors:field.repeatEndsTooEarly') },
   );
 

@@ -22,7 +22,7 @@ export type OccurrenceKey = { eventId: string; occurrenceDate: LocalDate };
 /** An event on one of its dates, with its exception applied. `id` is the id of the event. */
 export type Occurrence = CalendarEvent & { occurrenceDate: LocalDate };
 
-type TimeSpan = { start: LocalDateTime; end: LocalDateTime };
+export type TimeSpan = { start: LocalDateTime; end: LocalDateTime };
 
 export const getOccurrenceKey = ({ id, occurrenceDate }: Occurrence): OccurrenceKey => ({
   eventId: id,
@@ -53,12 +53,17 @@ export const isWithinRange = (span: TimeSpan, { from, to }: DateRange): boolean 
 const countDaysSpanned = ({ start, end }: TimeSpan): number =>
   countDaysBetween(getDatePart(start), getDatePart(end));
 
+/** Returns a span with the same times and length that starts on `date`. */
+export const moveSpan = (span: TimeSpan, date: LocalDate): TimeSpan => ({
+  start: joinDateAndTime(date, getTimePart(span.start)),
+  end: joinDateAndTime(addDaysToDate(date, countDaysSpanned(span)), getTimePart(span.end)),
+});
+
 /** Returns the event as its series places it on `date`, before any exception. */
 export const createOccurrence = (event: CalendarEvent, date: LocalDate): Occurrence => ({
   ...event,
   occurrenceDate: date,
-  start: joinDateAndTime(date, getTimePart(event.start)),
-  end: joinDateAndTime(addDaysToDate(date, countDaysSpanned(event)), getTimePart(event.end)),
+  ...moveSpan(event, date),
 });
 
 export const occursOn = ({ start, recurrence }: CalendarEvent, date: LocalDate): boolean =>

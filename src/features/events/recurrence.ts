@@ -4,12 +4,14 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
 
+import { searchForward } from '../../shared/time/horizon';
 import {
   addDaysToDate,
   countDaysBetween,
   type DateRange,
   DAYS_PER_WEEK,
   getEarlier,
+  getLater,
   getStartOfWeek,
   getWeekday,
   getWeekdayIndex,
@@ -137,3 +139,18 @@ export const listOccurrenceDates = (
   }
   return dates;
 };
+
+/** Lists up to `count` dates from `from` on, however far away. */
+export const listNextDates = (
+  startDate: LocalDate,
+  recurrence: Recurrence,
+  from: LocalDate,
+  count: number,
+): LocalDate[] =>
+  searchForward(getLater(startDate, from), count, to =>
+    listOccurrenceDates(startDate, recurrence, { from, to }),
+  ).slice(0, count);
+
+export const endsBeforeFirstDate = (startDate: LocalDate, recurrence: Recurrence): boolean =>
+  recurrence.endType === 'until' &&
+  (recurrence.until ?? '') < getOccurrenceDate(startDate, recurrence, 0);

@@ -6,7 +6,9 @@ import { createWholeNumberSchema } from '../localisation/fieldSchemas';
 import { i18n } from '../localisation/i18n';
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
+export const END_TYPES = ['never', 'until', 'count'] as const;
 export const LAST_WEEKDAY_ORDINAL = -1;
+export const LEAP_DAY = 29;
 
 export const recurrenceSchema = z
   .object({
@@ -17,7 +19,7 @@ export const recurrenceSchema = z
     weekdayOrdinal: z.literal([1, 2, 3, 4, LAST_WEEKDAY_ORDINAL]).nullable().default(null),
     /** The intended day of a series that starts in a shorter month: 31 for a start on 30 April. */
     dayOfMonth: z.int().min(29).max(31).nullable().default(null),
-    endType: z.enum(['never', 'until', 'count']),
+    endType: z.enum(END_TYPES),
     until: localDateSchema.nullable().default(null),
     count: createWholeNumberSchema(1, 500).nullable().default(null),
   })

@@ -18,9 +18,11 @@ import {
 } from './eventSchema';
 import { createOccurrence, occursOn } from './occurrences';
 import { countOccurrencesBefore, getOccurrenceDate } from './recurrence';
-import type { Recurrence } from './recurrenceSchema';
+import { LEAP_DAY, type Recurrence } from './recurrenceSchema';
 
-export type EditScope = 'this' | 'following' | 'all';
+export const EDIT_SCOPES = ['this', 'following', 'all'] as const;
+
+export type EditScope = (typeof EDIT_SCOPES)[number];
 
 /** An override holds all of these or none, so that a series edit cannot invert start and end. */
 const TIME_FIELDS: string[] = ['start', 'end', 'allDay'];
@@ -33,7 +35,8 @@ export const normaliseRecurrence = (recurrence: Recurrence, startDate: LocalDate
   const { freq, endType, dayOfMonth } = recurrence;
   const weekdayOrdinal = freq === 'monthly' ? recurrence.weekdayOrdinal : null;
   const start = parseLocalDate(startDate);
-  const isByDate = (freq === 'monthly' || freq === 'yearly') && weekdayOrdinal === null;
+  const isByDate =
+    freq === 'monthly' ? weekdayOrdinal === null : freq === 'yearly' && dayOfMonth === LEAP_DAY;
   const isStartClamped =
     start.getDate() === getDaysInMonth(start) && start.getDate() < (dayOfMonth ?? 0);
   return {

@@ -4,3 +4,7 @@ export const isOpenPickupOf = (event: CalendarEvent, medicineIds: string[]): boo
   event.medicineId !== null &&
   event.status === 'scheduled' &&
   medicineIds.includes(event.medicineId);
+
+/** A completed pickup outlives its medicine, and then has only its quantity. */
+export const isPickup = ({ medicineId, pickupQty }: CalendarEvent): boolean =>
+  medicineId !== null || pickupQty !== null;

@@ -10,7 +10,7 @@ import { selectOccurrences } from '../events/eventSelectors';
 import { getOccurrenceId, type Occurrence } from '../events/occurrences';
 import type { Reminder } from './reminderSubjects';
 
-const ALL_DAY_REMINDER_TIME = '09:00';
+export const ALL_DAY_REMINDER_TIME = '09:00';
 
 /** Includes the start, so that an occurrence that moves gets new reminders. */
 export const getEventReminderIdPrefix = (occurrence: Occurrence): string =>

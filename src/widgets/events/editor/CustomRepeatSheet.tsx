@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  createRecurrenceDraft,
+  createRecurrenceDraftSchema,
+} from '../../../features/events/recurrenceDraft';
+import type { Recurrence } from '../../../features/events/recurrenceSchema';
+import type { LocalDate } from '../../../shared/time/localDate';
+import { Banner } from '../../../shared/ui/Banner';
+import { Button } from '../../../shared/ui/Button';
+import { Sheet } from '../../../shared/ui/Sheet';
+import { useRecurrenceText } from '../useRecurrenceText';
+import { RepeatEndingFields } from './RepeatEndingFields';
+import { RepeatRuleFields } from './RepeatRuleFields';
+
+type CustomRepeatSheetProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  startDate: LocalDate;
+  recurrence: Recurrence | null;
+  /** Must close the sheet. */
+  onConfirm: (recurrence: Recurrence) => void;
+};
+
+export const CustomRepeatSheet = ({
+  isOpen,
+  onClose,
+  startDate,
+  recurrence,
+  onConfirm,
+}: CustomRepeatSheetProps): ReactElement => {
+  const { t } = useTranslation(['events', 'common']);
+  const { formatRule, formatPreview } = useRecurrenceText(startDate);
+  const schema = useMemo(() => createRecurrenceDraftSchema(startDate), [startDate]);
+  const { control, formState, handleSubmit, reset, watch } = useForm({
+    defaultValues: createRecurrenceDraft(recurrence, startDate),
+    resolver: zodResolver(schema),
+  });
+  const draft = schema.safeParse(watch()).data;
+
+  useEffect(() => {
+    if (isOpen) {
+      reset(createRecurrenceDraft(recurrence, startDate));
+    }
+  }, [isOpen, recurrence, reset, startDate]);
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('repeat.customTitle')}
+      hasChanges={formState.isDirty}
+      footer={<Button label={t('common:done')} onPress={handleSubmit(onConfirm)} />}
+    >
+      <RepeatRuleFields control={control} startDate={startDate} />
+      <RepeatEndingFields control={control} />
+      {draft && (
+        <Banner
+          icon={Repeat}
+          hue="accent"
+          title={formatRule(draft)}
+          message={formatPreview(draft) || t('repeat.ended')}
+        />
+      )}
+    </Sheet>
+  );
+};
