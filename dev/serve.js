@@ -16,7 +16,7 @@ const createProgressReporter = () => {
         console.error(error.message);
       }
       if (
-        type === 'bundle_transform_progressed_throttled' &&
+        type === 'bundle_transform_progressed' &&
         Date.now() - lastReportMs >= PROGRESS_INTERVAL_MS
       ) {
         lastReportMs = Date.now();

@@ -7,14 +7,14 @@ import type { PreviewPhone } from './PreviewPhone';
 
 const SIGNAL_BAR_HEIGHTS = [4, 6.5, 9, 11.5];
 
-/** The status bar and the home bar. They are a mask, which phone.css fills in black or white. */
+/** The status bar's content is a mask, which phone.css fills in black or white. */
 export const SystemBars = ({ phone }: { phone: PreviewPhone }): ReactElement => {
   usePolling();
   const time = formatTime(getTimePart(phone.getLocalTime()), phone.settings.uses24HourClock);
   return (
-    <div className="system-bars" aria-hidden>
-      <svg>
-        <mask id="system-bars-mask" fill="white">
+    <>
+      <svg className="system-bar status-bar" aria-hidden>
+        <mask id="status-bar-mask" fill="white">
           <text x="34" y="30">
             {time.replace(/\s[ap]m$/, '')}
           </text>
@@ -37,11 +37,9 @@ export const SystemBars = ({ phone }: { phone: PreviewPhone }): ReactElement => 
             <circle cx="-68" cy="10.6" r="1.6" />
             <rect x="-50.5" y="2.5" width="19" height="7.5" rx="2" />
           </svg>
-          <svg x="50%" y="100%" overflow="visible">
-            <rect x="-67" y="-13" width="134" height="5" rx="2.5" />
-          </svg>
         </mask>
       </svg>
-    </div>
+      <div className="system-bar home-bar" />
+    </>
   );
 };

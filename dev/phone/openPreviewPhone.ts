@@ -57,7 +57,7 @@ export const openPreviewPhone = async (): Promise<PreviewPhone> => {
   const setup = decodeSetupHash(window.location.hash);
   if (setup || !phone.restoreSnapshot()) {
     await applySetup(phone, setup ?? {});
-    window.history.replaceState(null, '', window.location.pathname);
+    window.history.replaceState(null, '', window.location.pathname + window.location.search);
   }
   phone.startTicking();
   return phone;

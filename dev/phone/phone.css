@@ -51,19 +51,27 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 /* StatusBar does nothing in react-native-web, so the bars contrast with whatever is behind them. */
-.system-bars {
+.system-bar {
   backdrop-filter: grayscale(1) contrast(100) invert(1);
-  font-size: 16px;
-  font-weight: 600;
-  inset: 0;
-  mask: url(#system-bars-mask);
   pointer-events: none;
   position: fixed;
 }
 
-.system-bars > svg {
-  height: 100%;
+.status-bar {
+  font-size: 16px;
+  font-weight: 600;
+  height: 47px;
+  mask: url(#status-bar-mask);
+  top: 0;
   width: 100%;
+}
+
+.home-bar {
+  border-radius: 3px;
+  bottom: 8px;
+  height: 5px;
+  left: calc(50% - 67px);
+  width: 134px;
 }
 
 .wheel-picker {

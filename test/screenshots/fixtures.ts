@@ -14,8 +14,8 @@ const FILE_NAME_SUFFIX = [
 
 export const test = baseTest.extend<{ capture: (name: string) => Promise<void> }>({
   /** Saves the current screen as `<theme>/<name>.png` in both themes, and runs axe on each. */
-  capture: async ({ app, page }, use) => {
-    await use(async name => {
+  capture: async ({ app, page }, provideFixture) => {
+    await provideFixture(async name => {
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
         await app.waitUntilSettled();
