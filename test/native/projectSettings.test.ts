@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { name as componentName } from '../../app.json';
+import { name as componentName, version as displayedVersion } from '../../app.json';
 import { version } from '../../package.json';
 
 /** Collapses whitespace, so that an expectation does not depend on the file's line breaks. */
@@ -74,6 +74,10 @@ describe('release', () => {
     expect(gradleBuild.match(/\w+ \{[^{}]*signingConfigs\.debug/g)).toEqual([
       'debug { signingConfig signingConfigs.debug',
     ]);
+  });
+
+  test('Settings shows the version in package.json', () => {
+    expect(displayedVersion).toBe(version);
   });
 
   test('both projects have the version in package.json', () => {

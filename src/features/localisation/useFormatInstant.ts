@@ -6,15 +6,20 @@ import { selectToday } from '../clock/clockSlice';
 import { useAppSelector } from '../store/hooks';
 import { formatDay } from './formatDay';
 
-/** Returns a formatter of an instant's local day and time, for use in the middle of a sentence. */
-export const useFormatInstant = (): ((instant: Instant) => { day: string; time: string }) => {
+type InstantFormatter = (
+  instant: Instant,
+  dayStyle?: Parameters<typeof formatDay>[2],
+) => { day: string; time: string };
+
+/** Returns a formatter of an instant's local day and time, by default for mid-sentence use. */
+export const useFormatInstant = (): InstantFormatter => {
   const { clock } = useServices();
   const today = useAppSelector(selectToday);
   const formatTime = useFormatTime();
-  return instant => {
+  return (instant, dayStyle = 'inline') => {
     const dateTime = convertToLocalDateTime(Date.parse(instant), clock);
     return {
-      day: formatDay(getDatePart(dateTime), today, 'inline'),
+      day: formatDay(getDatePart(dateTime), today, dayStyle),
       time: formatTime(getTimePart(dateTime)),
     };
   };

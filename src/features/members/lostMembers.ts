@@ -20,3 +20,6 @@ export const selectReferencedMemberIds = createAppSelector(
     ]),
   ],
 );
+
+export const selectHasLostMembers = (state: RootState): boolean =>
+  state.members.length === 0 && selectReferencedMemberIds(state).length > 0;

@@ -10,11 +10,12 @@ import {
 import { i18n } from '../localisation/i18n';
 
 export const MEMBER_ROLES = ['parent', 'child'] as const;
+export const MAX_MEMBER_NAME_LENGTH = 40;
 
 const MIN_BIRTH_YEAR = 1900;
 
 export const memberInputSchema = z.object({
-  name: createRequiredTextSchema(40, i18n.t('errors:field.memberName')),
+  name: createRequiredTextSchema(MAX_MEMBER_NAME_LENGTH, i18n.t('errors:field.memberName')),
   role: z.enum(MEMBER_ROLES),
   colour: z.string().regex(/^#[0-9a-f]{6}$/i),
   birthYear: createWholeNumberSchema(MIN_BIRTH_YEAR, 2999).nullable().default(null),

@@ -1,0 +1,80 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Send from 'lucide-react-native/icons/send';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatInstant } from '../../features/localisation/useFormatInstant';
+import {
+  selectReminderCoverage,
+  selectReminderProblems,
+} from '../../features/notifications/reminderStatusSelectors';
+import {
+  openNotificationSettings,
+  sendTestReminder,
+} from '../../features/notifications/reminderStatusThunks';
+import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import { Card } from '../../shared/ui/Card';
+import { Icon } from '../../shared/ui/Icon';
+import { IconTile } from '../../shared/ui/IconTile';
+import { Row } from '../../shared/ui/Row';
+import { ReminderProblemBanner } from '../reminders/ReminderProblemBanner';
+
+type ReminderStatusCardProps = { isReadOnly: boolean };
+
+const CoverageRow = (): ReactElement => {
+  const { t } = useTranslation('settings', { keyPrefix: 'status' });
+  const coverage = useAppSelector(selectReminderCoverage);
+  const formatInstant = useFormatInstant();
+  return (
+    <Row
+      leading={<IconTile icon={BellRing} hue="success" />}
+      label={t('on')}
+      description={
+        coverage
+          ? t(coverage.hasMore ? 'setUntil' : 'allSet', formatInstant(coverage.lastFireAt))
+          : t('noneSet')
+      }
+    />
+  );
+};
+
+/** Each problem with its fix, then how far ahead reminders are set, and the ways to check them. */
+export const ReminderStatusCard = ({ isReadOnly }: ReminderStatusCardProps): ReactElement => {
+  const { t } = useTranslation('settings', { keyPrefix: 'status' });
+  const dispatch = useAppDispatch();
+  const problems = useAppSelector(selectReminderProblems);
+  const hasPermission = !problems.includes('permission');
+  // After a failure, the stored list does not tell which reminders will arrive.
+  const isCoverageKnown = hasPermission && !problems.includes('scheduling');
+
+  return (
+    <>
+      {problems.map(problem => (
+        <ReminderProblemBanner key={problem} problem={problem} />
+      ))}
+      {(isCoverageKnown || !isReadOnly) && (
+        <Card variant="divided">
+          {isCoverageKnown && <CoverageRow />}
+          {hasPermission && !isReadOnly && (
+            <Row
+              icon={Send}
+              label={t('test')}
+              trailing={null}
+              onPress={() => dispatch(sendTestReminder())}
+            />
+          )}
+          {!isReadOnly && (
+            <Row
+              icon={SlidersHorizontal}
+              label={t('systemSettings')}
+              trailing={<Icon icon={ExternalLink} tone="decorative" size={18} />}
+              onPress={() => dispatch(openNotificationSettings())}
+            />
+          )}
+        </Card>
+      )}
+    </>
+  );
+};
