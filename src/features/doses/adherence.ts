@@ -2,6 +2,7 @@ import { groupBy, sortBy } from '../../shared/lib/records';
 import {
   addDaysToDate,
   type DateRange,
+  DAYS_PER_WEEK,
   getStartOfWeek,
   listDates,
   type LocalDate,
@@ -11,6 +12,7 @@ import { getDatePart } from '../../shared/time/localDateTime';
 import type { DoseLog, DoseState } from './doseLogSchema';
 
 export const ADHERENCE_DAY_COUNT = 30;
+const HEATMAP_WEEK_COUNT = 12;
 
 export type DoseCounts = Record<DoseState, number>;
 export type DayCounts = DoseCounts & { date: LocalDate };
@@ -58,6 +60,10 @@ export const getTrailingRange = (today: LocalDate, dayCount: number): DateRange 
   from: addDaysToDate(today, 1 - dayCount),
   to: today,
 });
+
+/** The heatmap ends with the week of `today`. */
+export const getHeatmapStart = (today: LocalDate, weekStart: Weekday): LocalDate =>
+  addDaysToDate(getStartOfWeek(today, weekStart), (1 - HEATMAP_WEEK_COUNT) * DAYS_PER_WEEK);
 
 /** Splits `range` into calendar weeks. The first and the last may be shorter. */
 export const splitIntoWeeks = (range: DateRange, weekStart: Weekday): DateRange[] =>

@@ -1,6 +1,7 @@
+import { sortBy } from '../../shared/lib/records';
 import type { LocalDate } from '../../shared/time/localDate';
 import type { Medicine } from './medicineSchema';
-import { isCourseFinished } from './schedule';
+import { isAsNeeded, isCourseFinished } from './schedule';
 
 /** In the order that a member's medicines are listed. */
 export const MEDICINE_PHASES = [
@@ -20,3 +21,17 @@ export const getMedicinePhase = (medicine: Medicine, today: LocalDate): Medicine
   }
   return medicine.status === 'active' && medicine.startDate > today ? 'upcoming' : medicine.status;
 };
+
+/** An as-needed medicine that is in use offers "Log dose". */
+export const isOfferedAsNeeded = (medicine: Medicine): boolean =>
+  medicine.status === 'active' && isAsNeeded(medicine);
+
+/** Medicines in use come first, and each phase is in order of name. */
+export const sortMedicines = (medicines: Medicine[], today: LocalDate): Medicine[] =>
+  sortBy(
+    medicines,
+    medicine =>
+      `${MEDICINE_PHASES.indexOf(
+        getMedicinePhase(medicine, today),
+      )} ${medicine.name.toLowerCase()}`,
+  );

@@ -5,19 +5,16 @@ import { formatAmount } from '../../features/localisation/formatAmount';
 import { selectMembers } from '../../features/members/memberSelectors';
 import { useAppSelector } from '../../features/store/hooks';
 import { findById } from '../../shared/lib/records';
-import { useServices } from '../../shared/services/ServicesContext';
-import { convertToLocalDateTime } from '../../shared/time/instant';
-import { useFormatDayAndTime } from './useFormatDayAndTime';
+import { useFormatInstant } from './useFormatInstant';
 
 /** Returns a formatter for "5 ml today at 08:04, logged by Priya". */
 export const useDescribeTakenDose = (): ((takenDose: TakenDose) => string) => {
   const { t } = useTranslation('doses');
-  const { clock } = useServices();
   const members = useAppSelector(selectMembers);
-  const formatDayAndTime = useFormatDayAndTime();
+  const formatInstant = useFormatInstant();
   return ({ dose, takenAtMs }) => {
     const amount = formatAmount(dose.amount, dose.unit);
-    const when = formatDayAndTime(convertToLocalDateTime(takenAtMs, clock));
+    const when = formatInstant(takenAtMs);
     const name = findById(members, dose.actedByMemberId)?.name;
     return name ? t('takenDoseBy', { amount, when, name }) : t('takenDose', { amount, when });
   };

@@ -14,3 +14,6 @@ export const FORM_ICONS: Record<MedicineForm, LucideIcon> = {
   injection: Syringe,
   other: BriefcaseMedical,
 };
+
+/** The tiles of an `EmptyState`. */
+export const MEDICINE_ILLUSTRATION = [Wind, Pill, Milk] as const;

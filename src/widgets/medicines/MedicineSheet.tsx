@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '../../features/medicines/describeMedicine';
+import type { Medicine } from '../../features/medicines/medicineSchema';
+import { useMemberName } from '../../features/members/useMemberName';
+import { Sheet, type SheetProps } from '../../shared/ui/Sheet';
+import { MedicineTile } from './MedicineTile';
+
+export type MedicineSheetProps = { medicine: Medicine; isOpen: boolean; onClose: () => void };
+
+/** A sheet whose header names the medicine and who takes it, followed by `subtitle`. */
+export const MedicineSheet = ({
+  medicine,
+  subtitle,
+  ...sheetProps
+}: MedicineSheetProps & Omit<SheetProps, 'leading'>): ReactElement => {
+  const { t } = useTranslation('medicines');
+  const member = useMemberName(medicine.memberId);
+  return (
+    <Sheet
+      {...sheetProps}
+      leading={<MedicineTile medicine={medicine} size={48} />}
+      subtitle={joinDetails(t('forMember', { medicine: medicine.name, member }), subtitle)}
+    />
+  );
+};

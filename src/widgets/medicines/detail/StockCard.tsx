@@ -1,0 +1,114 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { selectToday } from '../../../features/clock/clockSlice';
+import { formatAmount } from '../../../features/localisation/formatAmount';
+import type { Medicine } from '../../../features/medicines/medicineSchema';
+import { selectOpenPickup } from '../../../features/medicines/medicineSelectors';
+import { adjustStock } from '../../../features/medicines/medicineThunks';
+import { useAppDispatch, useAppSelector } from '../../../features/store/hooks';
+import { SIZES, SPACING } from '../../../shared/theme/tokens';
+import { Badge } from '../../../shared/ui/Badge';
+import { Button } from '../../../shared/ui/Button';
+import { Card } from '../../../shared/ui/Card';
+import { Icon } from '../../../shared/ui/Icon';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { joinLabels } from '../../../shared/ui/joinLabels';
+import { ScalePressable } from '../../../shared/ui/ScalePressable';
+import { Text } from '../../../shared/ui/Text';
+import { useFormatDayAndTime } from '../../doses/useFormatDayAndTime';
+import { getStockBadge } from '../medicineBadges';
+import { StockSheet } from './StockSheet';
+import { useDepletionText } from './useDepletionText';
+
+type StockCardProps = { medicine: Medicine; canEdit: boolean; onOpenPickup: () => void };
+
+export const StockCard = ({ medicine, canEdit, onOpenPickup }: StockCardProps): ReactElement => {
+  const { t } = useTranslation('medicines');
+  const dispatch = useAppDispatch();
+  const formatDayAndTime = useFormatDayAndTime();
+  const depletionText = useDepletionText(medicine);
+  const badge = getStockBadge(medicine, useAppSelector(selectToday));
+  const pickup = useAppSelector(state => selectOpenPickup(state, medicine.id));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const stock = formatAmount(medicine.stock, medicine.doseUnit);
+  const step = { amount: formatAmount(1, medicine.doseUnit) };
+  const pickupText = pickup && t('pickup.bookedFor', { when: formatDayAndTime(pickup.start) });
+  const figure = (
+    <>
+      <Text variant="secondary" tone="secondary">
+        {t('stock.title')}
+      </Text>
+      <View style={styles.row}>
+        <Text variant="title" testID="stock">
+          {stock}
+        </Text>
+        {canEdit && <Icon icon={Pencil} tone="secondary" size={SIZES.smallIcon} />}
+      </View>
+    </>
+  );
+
+  const supply = badge && (
+    <View style={[styles.row, styles.supply]}>
+      <Badge {...badge} />
+      <Text variant="secondary" tone="secondary">
+        {depletionText}
+      </Text>
+    </View>
+  );
+
+  if (!canEdit) {
+    return (
+      <Card>
+        <View accessible>{figure}</View>
+        {supply}
+        {pickupText && <Badge label={pickupText} hue="accent" icon={ShoppingBag} />}
+      </Card>
+    );
+  }
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <ScalePressable
+          aria-label={joinLabels(t('stock.adjust'), stock)}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.figure}
+        >
+          {figure}
+        </ScalePressable>
+        <IconButton
+          icon={Minus}
+          label={t('stock.decrease', step)}
+          isDisabled={medicine.stock === 0}
+          onPress={() => dispatch(adjustStock(medicine.id, -1))}
+        />
+        <IconButton
+          icon={Plus}
+          label={t('stock.increase', step)}
+          onPress={() => dispatch(adjustStock(medicine.id, 1))}
+        />
+      </View>
+      {supply}
+      <Button
+        label={pickupText ?? t('pickup.schedule')}
+        variant={pickup || !badge ? 'secondary' : 'primary'}
+        icon={ShoppingBag}
+        onPress={onOpenPickup}
+      />
+      <StockSheet medicine={medicine} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  figure: { flex: 1 },
+  supply: { flexWrap: 'wrap', marginTop: -SPACING.xs },
+});
