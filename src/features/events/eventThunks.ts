@@ -3,6 +3,7 @@ import { createId } from '../../shared/lib/records';
 import { toInstant } from '../../shared/time/instant';
 import type { LocalDate } from '../../shared/time/localDate';
 import { getDatePart } from '../../shared/time/localDateTime';
+import { isPickup } from '../medicines/pickups';
 import { commitPickupStatus } from '../medicines/pickupThunks';
 import { selectMember } from '../members/memberSelectors';
 import { parseInput, requireRecord } from '../persistence/ChangeError';
@@ -16,9 +17,8 @@ import {
   eventInputSchema,
 } from './eventSchema';
 import { selectEvent, selectOccurrence } from './eventSelectors';
-import { createOccurrence, findException, type OccurrenceKey, occursOn } from './occurrences';
+import { createOccurrence, findException, type OccurrenceKey } from './occurrences';
 import {
-  carryExceptions,
   createOverride,
   type EditScope,
   getFirstDate,
@@ -26,6 +26,12 @@ import {
   getSeriesFrom,
   normaliseRecurrence,
 } from './seriesEdits';
+import {
+  applySeriesEdit,
+  findFirstRemainingDate,
+  findNewDate,
+  listExceptions,
+} from './seriesExceptions';
 
 const parseEventInput = (state: RootState, input: EventInput): EventInput => {
   const { recurrence, ...fields } = parseInput(eventInputSchema, input);
@@ -41,21 +47,20 @@ const requireSeries = (state: RootState, key: OccurrenceKey): CalendarEvent => {
   return requireRecord(selectEvent(state, key.eventId));
 };
 
-/** An event that does not repeat, and "following" on a first occurrence, affect the whole event. */
-const resolveScope = (event: CalendarEvent, date: LocalDate, scope: EditScope): EditScope =>
-  !event.recurrence || (scope === 'following' && date === getFirstDate(event)) ? 'all' : scope;
-
-const listExceptions = (state: RootState, event: CalendarEvent): EventException[] =>
-  state.eventExceptions.filter(
-    ({ eventId, occurrenceDate }) => eventId === event.id && occursOn(event, occurrenceDate),
-  );
-
-const applyInput = (event: CalendarEvent, input: EventInput, updatedAt: string): CalendarEvent => {
-  const recurrence = event.medicineId ? null : input.recurrence;
-  // A completed event that starts to repeat must not mark every future occurrence as done.
-  const status = recurrence && event.status === 'done' ? 'scheduled' : event.status;
-  return { ...event, ...input, recurrence, status, updatedAt };
+/** Returns the series before the occurrence on `date`, unless none of its occurrences remains. */
+const findEarlierPart = (
+  { eventExceptions, clock }: RootState,
+  event: CalendarEvent,
+  date: LocalDate,
+): CalendarEvent | undefined => {
+  const part = { ...getSeriesBefore(event, date), updatedAt: toInstant(clock.instantMs) };
+  return part.recurrence && findFirstRemainingDate(eventExceptions, part) ? part : undefined;
 };
+
+const applyInput = (event: CalendarEvent, input: EventInput): CalendarEvent =>
+  isPickup(event)
+    ? { ...event, ...input, category: event.category, recurrence: null }
+    : { ...event, ...input };
 
 /** Resolves to the key of the first occurrence. */
 export const createEvent = (input: EventInput): ChangeThunk<OccurrenceKey> =>
@@ -75,11 +80,11 @@ export const createEvent = (input: EventInput): ChangeThunk<OccurrenceKey> =>
 /**
  * `rawInput` describes the occurrence for `this`, `getSeriesFrom(event, occurrenceDate)` for
  * `following`, and the stored event for `all`. Resolves to the key of the edited occurrence or,
- * if the series no longer has it, of the first occurrence.
+ * if the series no longer has it, of the first one that remains.
  */
 export const updateEvent = (
   key: OccurrenceKey,
-  requestedScope: EditScope,
+  scope: EditScope,
   rawInput: EventInput,
 ): ChangeThunk<OccurrenceKey> =>
   runParentChange(async (dispatch, getState) => {
@@ -87,9 +92,8 @@ export const updateEvent = (
     const event = requireSeries(state, key);
     const input = parseEventInput(state, rawInput);
     const date = key.occurrenceDate;
-    const scope = resolveScope(event, date, requestedScope);
 
-    if (scope === 'this') {
+    if (scope === 'this' && event.recurrence) {
       const status = findException(state.eventExceptions, key)?.override?.status;
       const changes = createOverride(createOccurrence(event, date), input);
       const override = status ? { ...changes, status } : changes;
@@ -97,33 +101,45 @@ export const updateEvent = (
       return key;
     }
 
-    const updatedAt = toInstant(state.clock.instantMs);
-    const isSplit = scope === 'following';
-    const earlierParts = isSplit ? [{ ...getSeriesBefore(event, date), updatedAt }] : [];
-    const before = isSplit ? getSeriesFrom(event, date) : event;
-    const after = { ...applyInput(before, input, updatedAt), id: isSplit ? createId() : event.id };
+    const isFollowing = scope === 'following';
+    const earlierPart = isFollowing ? findEarlierPart(state, event, date) : undefined;
+    const before = isFollowing ? getSeriesFrom(event, date) : event;
+    const after = {
+      ...applyInput(before, input),
+      id: earlierPart ? createId() : event.id,
+      updatedAt: toInstant(state.clock.instantMs),
+    };
+    const edit = { before, after, editedDate: date };
+    const edited = applySeriesEdit(listExceptions(state.eventExceptions, before), edit);
+    const earlierParts = earlierPart ? [earlierPart] : [];
     const exceptions = [
-      ...earlierParts.flatMap(part => listExceptions(state, part)),
-      ...carryExceptions(listExceptions(state, before), before, after, date),
+      ...earlierParts.flatMap(part => listExceptions(state.eventExceptions, part)),
+      ...edited.exceptions,
     ];
-    await dispatch(commitChange(eventsSaved({ events: [...earlierParts, after], exceptions })));
+    await dispatch(
+      commitChange(eventsSaved({ events: [...earlierParts, edited.event], exceptions })),
+    );
+    const newDate = isFollowing ? undefined : findNewDate(edit, date);
     return {
       eventId: after.id,
-      occurrenceDate: occursOn(after, date) ? date : getFirstDate(after),
+      occurrenceDate: newDate ?? findFirstRemainingDate(exceptions, after) ?? getFirstDate(after),
     };
   });
 
-export const deleteEvent = (key: OccurrenceKey, requestedScope: EditScope): ChangeThunk =>
+/** A series that is left without occurrences is deleted as a whole. */
+export const deleteEvent = (key: OccurrenceKey, scope: EditScope): ChangeThunk =>
   runParentChange(async (dispatch, getState) => {
     const state = getState();
     const event = requireSeries(state, key);
-    const scope = resolveScope(event, key.occurrenceDate, requestedScope);
-    if (scope === 'this') {
-      await dispatch(commitChange(exceptionSaved({ ...key, kind: 'deleted', override: null })));
-    } else if (scope === 'following') {
-      const updatedAt = toInstant(state.clock.instantMs);
-      const earlierPart = { ...getSeriesBefore(event, key.occurrenceDate), updatedAt };
-      const exceptions = listExceptions(state, earlierPart);
+    const deletion: EventException = { ...key, kind: 'deleted', override: null };
+    const hasOtherOccurrences =
+      event.recurrence && findFirstRemainingDate([deletion, ...state.eventExceptions], event);
+    const earlierPart = findEarlierPart(state, event, key.occurrenceDate);
+
+    if (scope === 'this' && hasOtherOccurrences) {
+      await dispatch(commitChange(exceptionSaved(deletion)));
+    } else if (scope === 'following' && earlierPart) {
+      const exceptions = listExceptions(state.eventExceptions, earlierPart);
       await dispatch(commitChange(eventsSaved({ events: [earlierPart], exceptions })));
     } else {
       await dispatch(commitChange(eventDeleted(event.id)));

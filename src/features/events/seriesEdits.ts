@@ -1,22 +1,15 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import { hasSameJson } from '../../shared/lib/records';
-import {
-  addDaysToDate,
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  type LocalDate,
-  parseLocalDate,
-} from '../../shared/time/localDate';
+import { addDaysToDate, type LocalDate, parseLocalDate } from '../../shared/time/localDate';
 import { getDatePart } from '../../shared/time/localDateTime';
 import {
   type CalendarEvent,
-  type EventException,
   type EventInput,
   type EventOverride,
   OCCURRENCE_FIELDS,
 } from './eventSchema';
-import { createOccurrence, occursOn } from './occurrences';
+import { createOccurrence } from './occurrences';
 import { countOccurrencesBefore, getOccurrenceDate } from './recurrence';
 import { LEAP_DAY, type Recurrence } from './recurrenceSchema';
 
@@ -91,36 +84,12 @@ export const createOverride = (seriesValues: EventInput, input: EventInput): Eve
   return filterFields(input, field => changedFields.includes(field));
 };
 
-/**
- * Moves the exceptions of `before` to `after`. Each keeps its date while the series still occurs
- * on it, and follows a series that moved by a few days. The occurrence on `editedDate`, which the
- * user opened, gives up its own values for the fields that the edit changed.
- */
-export const carryExceptions = (
-  exceptions: EventException[],
-  before: CalendarEvent,
-  after: CalendarEvent,
-  editedDate: LocalDate,
-): EventException[] => {
-  if (!after.recurrence) {
-    return [];
-  }
+/** Returns `override` without the fields that differ between `before` and `after`. */
+export const omitChangedFields = (
+  override: EventOverride,
+  before: EventInput,
+  after: EventInput,
+): EventOverride => {
   const changedFields = listChangedFields(before, after);
-  const shiftDays = countDaysBetween(getFirstDate(before), getFirstDate(after));
-  const hasMoved = Math.abs(shiftDays) < DAYS_PER_WEEK && !occursOn(before, getFirstDate(after));
-
-  const findNewDate = (date: LocalDate): LocalDate | undefined => {
-    const shiftedDate = addDaysToDate(date, shiftDays);
-    const canShift = hasMoved && !occursOn(before, shiftedDate);
-    return (canShift ? [date, shiftedDate] : [date]).find(newDate => occursOn(after, newDate));
-  };
-
-  return exceptions.flatMap(exception => {
-    const occurrenceDate = findNewDate(exception.occurrenceDate);
-    const override =
-      exception.override && exception.occurrenceDate === editedDate
-        ? filterFields(exception.override, field => !changedFields.includes(field))
-        : exception.override;
-    return occurrenceDate ? [{ ...exception, eventId: after.id, occurrenceDate, override }] : [];
-  });
+  return filterFields(override, field => !changedFields.includes(field));
 };
