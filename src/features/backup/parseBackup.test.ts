@@ -29,6 +29,7 @@ describe('a re-saved backup gives the same data', () => {
     ['re-indented with tabs', JSON.stringify(backupV1, null, '\t')],
     ['with CRLF line endings', `${JSON.stringify(backupV1, null, 2)}\n`.replace(/\n/g, '\r\n')],
     ['with its keys reordered', mapObjects(entries => entries.reverse())],
+    ['with instants at a UTC offset', TEXT.replace(/T13:05:00.000Z/g, 'T18:35:00+05:30')],
     ['with unknown keys', mapObjects(entries => [...entries, ['comment', 'Checked']])],
     [
       'without its null fields',
@@ -66,6 +67,11 @@ describe('refuses', () => {
       'The backup’s version or date is damaged.',
     ],
     ['a missing date', file => delete file.exportedAt, 'The backup’s version or date is damaged.'],
+    [
+      'an unreadable date',
+      file => (file.exportedAt = 'Friday'),
+      'The backup’s version or date is damaged.',
+    ],
     ['a missing list', file => delete file.doseLogs, 'The backup’s list of doses is missing.'],
     [
       'invalid settings',
