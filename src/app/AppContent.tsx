@@ -7,6 +7,8 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { LaunchScreen } from '../screens/recovery/LaunchScreen';
 import { LostMembersScreen } from '../screens/recovery/LostMembersScreen';
 import { StorageProblemScreen } from '../screens/recovery/StorageProblemScreen';
+import { ParentConfirmationPrompt } from '../widgets/members/ParentConfirmationPrompt';
+import { PinOfferPrompt } from '../widgets/members/PinOfferPrompt';
 import { RecoveryNotice } from '../widgets/recovery/RecoveryNotice';
 import { PermissionPrompt } from '../widgets/reminders/PermissionPrompt';
 import { RootNavigator } from './RootNavigator';
@@ -35,6 +37,8 @@ export const AppContent = ({ onRouteChange }: AppContentProps): ReactElement => 
   return (
     <>
       {hasMembers ? <RootNavigator onRouteChange={onRouteChange} /> : <OnboardingScreen />}
+      <ParentConfirmationPrompt />
+      <PinOfferPrompt />
       <PermissionPrompt />
       <RecoveryNotice />
     </>

@@ -7,7 +7,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { selectCanManageFamily } from '../features/members/memberSelectors';
 import type { RootStackParamList } from '../features/navigation/routes';
+import { useAppSelector } from '../features/store/hooks';
 import { EventDetailScreen } from '../screens/calendar/EventDetailScreen';
 import { EventEditorScreen } from '../screens/calendar/EventEditorScreen';
 import { MemberEditorScreen } from '../screens/family/MemberEditorScreen';
@@ -38,6 +40,7 @@ const useNavigationTheme = (): Theme => {
 
 export const RootNavigator = ({ onRouteChange }: RootNavigatorProps): ReactElement => {
   const navigation = useNavigationContainerRef<RootStackParamList>();
+  const canManageFamily = useAppSelector(selectCanManageFamily);
   const [isReady, setIsReady] = useState(false);
   useOpenDestination(navigation, isReady);
 
@@ -56,12 +59,17 @@ export const RootNavigator = ({ onRouteChange }: RootNavigatorProps): ReactEleme
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="EventDetail" component={EventDetailScreen} />
-        <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         <Stack.Screen name="MedicineDetail" component={MedicineDetailScreen} />
-        <Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
         <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
-        <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
-        <Stack.Screen name="Report" component={ReportScreen} />
+        {/* The navigator closes these screens as soon as a child becomes active. */}
+        {canManageFamily && (
+          <>
+            <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+            <Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
+            <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
+          </>
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { RADIUS, SIZES, SPACING } from '../../shared/theme/tokens';
 import { Gradient } from '../../shared/ui/Gradient';
+import { RestoreBackupButton } from '../../widgets/backup/RestoreBackupButton';
 import { FirstParentForm } from '../../widgets/onboarding/FirstParentForm';
 import { WelcomeHero } from '../../widgets/onboarding/WelcomeHero';
 
@@ -28,6 +29,7 @@ export const OnboardingScreen = (): ReactElement => {
         <WelcomeHero />
         <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.sm }]}>
           <FirstParentForm />
+          <RestoreBackupButton />
         </View>
       </KeyboardAwareScrollView>
     </View>

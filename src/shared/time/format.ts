@@ -16,6 +16,8 @@ const DATE_PATTERNS = {
   dayAndMonth: 'd MMMM',
   /** 12 Jan */
   dayAndShortMonth: 'd MMM',
+  /** 12 Jan 2027 */
+  withYear: 'd MMM yyyy',
   /** January 2027 */
   monthAndYear: 'MMMM yyyy',
   month: 'MMMM',

@@ -6,7 +6,9 @@ import { Row } from '../../shared/ui/Row';
 
 type MemberRowProps = {
   member: Member;
-  description: string;
+  /** Defaults to the member's name. */
+  label?: string;
+  description?: string;
   trailing?: ReactNode;
   onPress?: () => void;
 };

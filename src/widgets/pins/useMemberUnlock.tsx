@@ -22,6 +22,8 @@ type MemberUnlock = {
   /** Render it anywhere in the component. */
   unlockOverlay: ReactElement;
   unlockMember: (member: Member) => void;
+  /** True while the PIN is being asked for, and while the change runs. */
+  isUnlocking: boolean;
 };
 
 /** The PIN pad and, for a forgotten PIN, the recovery code followed by a new PIN. */
@@ -58,10 +60,13 @@ export const useMemberUnlock = (
   const dispatch = useAppDispatch();
   const activeMember = useAppSelector(selectActiveMember);
   const [lockedMember, setLockedMember] = useState<Member | null>(null);
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const close = (): void => setLockedMember(null);
 
   const submit = async (memberId: string, pin?: string): Promise<Verification | undefined> => {
+    setIsSubmitting(true);
     const result = await dispatch(createChange(memberId, pin));
+    setIsSubmitting(false);
     const verification = result.isOk ? result.value : undefined;
     if (verification === 'accepted') {
       close();
@@ -79,5 +84,6 @@ export const useMemberUnlock = (
     ),
     unlockMember: member =>
       isPinRequired(member, activeMember) ? setLockedMember(member) : submit(member.id),
+    isUnlocking: lockedMember !== null || isSubmitting,
   };
 };
