@@ -3,7 +3,12 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { hasSameJson } from '../../shared/lib/records';
 import type { Clock } from '../../shared/services/Clock';
 import { convertToInstant } from '../../shared/time/instant';
-import { addDaysToDate, type DateRange, type LocalDate } from '../../shared/time/localDate';
+import {
+  addDaysToDate,
+  type DateRange,
+  getLater,
+  type LocalDate,
+} from '../../shared/time/localDate';
 import { getDatePart } from '../../shared/time/localDateTime';
 import type { Now } from '../../shared/time/now';
 import type { Medicine } from '../medicines/medicineSchema';
@@ -18,6 +23,16 @@ export type MedicineWithDoses = { medicine: Medicine; doses: DoseLog[] };
 
 export const listScheduledDoses = (medicine: Medicine, range: DateRange): DoseLog[] =>
   listScheduledTimes(medicine, range).map(scheduledAt => createPendingDose(medicine, scheduledAt));
+
+/** Lists the doses from yesterday to `lastDate` that the schedule gives and the log still lacks. */
+export const listUngeneratedDoses = (
+  medicine: Medicine,
+  today: LocalDate,
+  lastDate: LocalDate,
+): DoseLog[] => {
+  const from = getLater(addDaysToDate(medicine.generatedThrough, 1), addDaysToDate(today, -1));
+  return listScheduledDoses(medicine, { from, to: lastDate });
+};
 
 const omitExisting = (newDoses: DoseLog[], doses: DoseLog[]): DoseLog[] => {
   const existingIds = new Set(doses.map(({ id }) => id));
@@ -139,10 +154,11 @@ export const applyMedicineEdit = (
   now: Now,
   clock: Clock,
 ): MedicineWithDoses => {
+  // A missed dose is ahead only after the clock was set back, and it will be offered again.
+  const isOutstanding = ({ state, scheduledAt }: DoseLog): boolean =>
+    state === 'pending' || (state === 'missed' && scheduledAt > now.dateTime);
   const doses = previous.doses.map(dose =>
-    dose.state === 'pending'
-      ? { ...dose, amount: medicine.doseAmount, unit: medicine.doseUnit }
-      : dose,
+    isOutstanding(dose) ? { ...dose, amount: medicine.doseAmount, unit: medicine.doseUnit } : dose,
   );
   const shouldReschedule =
     medicine.status === 'active' &&

@@ -1,6 +1,6 @@
 import type { AppThunk } from '../../app/store';
 import { createId } from '../../shared/lib/records';
-import { toInstant } from '../../shared/time/instant';
+import { convertToLocalDateTime, toInstant } from '../../shared/time/instant';
 import { i18n } from '../localisation/i18n';
 import type { Medicine } from '../medicines/medicineSchema';
 import { isAsNeeded } from '../medicines/schedule';
@@ -71,22 +71,22 @@ export const answerDose = (
   doseState: 'taken' | 'skipped',
   { isConfirmed = false, actedAtMs }: AnswerOptions = {},
 ): ChangeThunk<TakenDose | null> =>
-  runChange(async (dispatch, getState) => {
+  runChange(async (dispatch, getState, { clock }) => {
     const medicine = requireLoggableMedicine(getState(), parseDoseId(doseId).medicineId);
     const dose = requireRecord(await dispatch(loadDose(doseId)));
-    const now = getState().clock;
+    const answeredAtMs = actedAtMs ?? getState().clock.instantMs;
     if (dose.state === doseState) {
       return null;
     }
-    if (!isDoseOpen(dose, medicine, now.dateTime)) {
+    if (!isDoseOpen(dose, medicine, convertToLocalDateTime(answeredAtMs, clock))) {
       throw new ChangeError(isAnswered(dose) ? 'doseAlreadyLogged' : 'doseExpired');
     }
     const lastDose = findLastTakenDose(selectRecentDoses(getState(), medicine.id));
-    const isTooSoon = lastDose && isRecentAt(lastDose, medicine, now.instantMs);
+    const isTooSoon = lastDose && isRecentAt(lastDose, medicine, answeredAtMs);
     if (doseState === 'taken' && isTooSoon && !isConfirmed) {
       return lastDose;
     }
-    await dispatch(recordAnswer(dose, medicine, doseState, actedAtMs ?? now.instantMs));
+    await dispatch(recordAnswer(dose, medicine, doseState, answeredAtMs));
     return null;
   });
 

@@ -1,9 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import type { RootState } from '../../app/store';
 import type { NotificationSummary } from '../../shared/services/Notifier';
-import { toInstant } from '../../shared/time/instant';
+import type { Instant } from '../../shared/time/instant';
 import type { ScheduledNotification } from './notificationSchema';
-import { isSnooze } from './storedRequests';
+import { findUnresolvedSubject } from './reminderSubjects';
+import { isReplacedBy, isSnooze } from './storedRequests';
 
 /** Longer than the largest difference between two time zones, so travel cannot repeat a reminder. */
 const DELIVERY_RETENTION_MS = 2 * millisecondsInDay;
@@ -12,9 +14,8 @@ const DELIVERY_RETENTION_MS = 2 * millisecondsInDay;
 export const trackDeliveries = (
   stored: ScheduledNotification[],
   pending: NotificationSummary[],
-  nowMs: number,
+  now: Instant,
 ): ScheduledNotification[] => {
-  const now = toInstant(nowMs);
   const pendingIds = new Set(pending.map(({ localId }) => localId));
   const storedIds = new Set(stored.map(({ localId }) => localId));
 
@@ -29,6 +30,7 @@ export const trackDeliveries = (
   // The system holds notifications that the list lacks when the last write of the list failed.
   const unlisted = pending
     .filter(({ localId }) => !storedIds.has(localId))
+    .filter(summary => !stored.some(notification => isReplacedBy(summary, notification)))
     .map(
       ({ localId, kind, refId, fireAt }): ScheduledNotification => ({
         localId,
@@ -42,9 +44,31 @@ export const trackDeliveries = (
   return [...stored.map(updateStatus), ...unlisted];
 };
 
-/** Whether the list keeps a notification that is not, or is no longer, waiting in the plan. */
-export const isWorthKeeping = (notification: ScheduledNotification, nowMs: number): boolean =>
-  notification.status === 'delivered'
-    ? (notification.kind === 'dose' || notification.kind === 'event') &&
-      Date.parse(notification.fireAt) > nowMs - DELIVERY_RETENTION_MS
-    : isSnooze(notification);
+const isRecentDelivery = (
+  { status, kind, fireAt }: ScheduledNotification,
+  nowMs: number,
+): boolean =>
+  status === 'delivered' &&
+  (kind === 'dose' || kind === 'event') &&
+  Date.parse(fireAt) > nowMs - DELIVERY_RETENTION_MS;
+
+/** No schedule can bring back a snooze or a low-stock alert that did not fit in the budget. */
+const isWaitingRequest = (state: RootState, notification: ScheduledNotification): boolean =>
+  notification.status !== 'delivered' &&
+  (isSnooze(notification) || notification.kind === 'lowstock') &&
+  findUnresolvedSubject(state, notification) !== undefined;
+
+/** Returns the next stored list: what `planned` still awaits, and what must be remembered. */
+export const mergeIntoStoredList = (
+  state: RootState,
+  planned: ScheduledNotification[],
+): ScheduledNotification[] => {
+  const nowMs = state.clock.instantMs;
+  const plannedIds = new Set(planned.map(({ localId }) => localId));
+  const unplanned = state.scheduledNotifications.filter(({ localId }) => !plannedIds.has(localId));
+  return [
+    ...planned.filter(({ status }) => status !== 'delivered'),
+    ...unplanned.filter(notification => isWaitingRequest(state, notification)),
+    ...[...unplanned, ...planned].filter(notification => isRecentDelivery(notification, nowMs)),
+  ];
+};

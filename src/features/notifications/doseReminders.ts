@@ -3,8 +3,8 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { RootState } from '../../app/store';
 import type { Clock } from '../../shared/services/Clock';
 import { convertToInstant } from '../../shared/time/instant';
-import { addDaysToDate, getLater, type LocalDate } from '../../shared/time/localDate';
-import { listScheduledDoses } from '../doses/doseGeneration';
+import { addDaysToDate, type LocalDate } from '../../shared/time/localDate';
+import { listUngeneratedDoses } from '../doses/doseGeneration';
 import { isAnswered, isDoseOpen } from '../doses/doseLog';
 import type { DoseLog } from '../doses/doseLogSchema';
 import { selectRecentDoses } from '../doses/doseSelectors';
@@ -23,8 +23,7 @@ const listOpenDoses = (state: RootState, medicine: Medicine, lastDate: LocalDate
       dose.scheduledAt >= yesterday &&
       isDoseOpen(dose, medicine, now.dateTime),
   );
-  const from = getLater(addDaysToDate(medicine.generatedThrough, 1), yesterday);
-  return [...loggedDoses, ...listScheduledDoses(medicine, { from, to: lastDate })];
+  return [...loggedDoses, ...listUngeneratedDoses(medicine, now.date, lastDate)];
 };
 
 /** Lists the reminders of every unresolved dose up to `lastDate`, including past ones. */

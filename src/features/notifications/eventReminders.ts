@@ -6,8 +6,9 @@ import { convertToInstant } from '../../shared/time/instant';
 import { addDaysToDate, type LocalDate } from '../../shared/time/localDate';
 import { getDatePart, getTimePart, joinDateAndTime } from '../../shared/time/localDateTime';
 import { MAX_REMINDER_OFFSET_MINUTES } from '../events/eventSchema';
-import { selectOccurrences } from '../events/eventSelectors';
-import { getOccurrenceId, type Occurrence } from '../events/occurrences';
+import { selectEventExceptions, selectEvents } from '../events/eventSelectors';
+import { getOccurrenceId, listOccurrences, type Occurrence } from '../events/occurrences';
+import { createAppSelector } from '../store/createAppSelector';
 import type { Reminder } from './reminderSubjects';
 
 export const ALL_DAY_REMINDER_TIME = '09:00';
@@ -30,6 +31,27 @@ const getFireAtMs = (
   );
 };
 
+/** Leaves out events without reminders, whose endless series a search would expand for decades. */
+const selectRemindingOccurrences = createAppSelector(
+  [
+    selectEvents,
+    selectEventExceptions,
+    (_state: RootState, from: LocalDate) => from,
+    (_state: RootState, _from: LocalDate, to: LocalDate) => to,
+  ],
+  (events, exceptions, from, to) => {
+    const overriddenIds = new Set(
+      exceptions
+        .filter(({ override }) => override?.reminderOffsets?.length)
+        .map(({ eventId }) => eventId),
+    );
+    const remindingEvents = events.filter(
+      ({ id, reminderOffsets }) => reminderOffsets.length > 0 || overriddenIds.has(id),
+    );
+    return listOccurrences(remindingEvents, exceptions, { from, to });
+  },
+);
+
 /** Lists at least the reminders that fire up to `lastDate`, and those of yesterday's occurrences. */
 export const listEventReminders = (
   state: RootState,
@@ -39,7 +61,7 @@ export const listEventReminders = (
   const now = state.clock;
   const from = addDaysToDate(now.date, -1);
   const to = addDaysToDate(lastDate, MAX_REMINDER_OFFSET_MINUTES / minutesInDay);
-  return selectOccurrences(state, from, to)
+  return selectRemindingOccurrences(state, from, to)
     .filter(({ status }) => status === 'scheduled')
     .flatMap(occurrence =>
       occurrence.reminderOffsets.map(offset => ({

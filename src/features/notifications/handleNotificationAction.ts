@@ -20,7 +20,7 @@ import {
   waitUntilIdle,
 } from '../persistence/runChange';
 import { errorToastsDismissed } from '../toasts/toastsSlice';
-import { CONFIRMATION_NOTICE_ID_PREFIX, displayNotice } from './notices';
+import { CONFIRMATION_NOTICE_ID_PREFIX, displayNotice, FAILURE_NOTICE_ID_PREFIX } from './notices';
 import { findUnresolvedSubject } from './reminderSubjects';
 import { notificationRequested } from './scheduledNotificationsSlice';
 import { createSnooze } from './storedRequests';
@@ -116,7 +116,8 @@ const handleButton =
     );
     if (!result.isOk && result.failure !== 'recordMissing' && !isAppVisible) {
       const body = t('failure.body', { reason: i18n.t(`errors:change.${result.failure}`) });
-      await dispatch(displayNotice(`failure:${refId}`, t(`failure.title.${actionId}`), body));
+      const localId = `${FAILURE_NOTICE_ID_PREFIX}${refId}`;
+      await dispatch(displayNotice(localId, t(`failure.title.${actionId}`), body));
     }
   };
 

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { RootState } from '../../app/store';
-import { groupBy, sortBy } from '../../shared/lib/records';
+import { sortBy } from '../../shared/lib/records';
 import type { Clock } from '../../shared/services/Clock';
 import type { NotificationSummary } from '../../shared/services/Notifier';
 import { searchForward } from '../../shared/time/horizon';
@@ -26,16 +26,11 @@ export type PlannedNotification = NotificationSummary & {
 };
 
 const listStoredReminders = (state: RootState): Reminder[] => {
-  const stored = state.scheduledNotifications;
-  const snoozes = sortBy(stored.filter(isSnooze), ({ fireAt }) => fireAt);
-  const latestSnoozes = [...groupBy(snoozes, ({ refId }) => refId).values()].flatMap(group =>
-    group.slice(-1),
-  );
-  const alerts = stored.filter(
-    ({ kind, localId }) => kind === 'lowstock' || localId === TEST_REMINDER_ID,
+  const requests = state.scheduledNotifications.filter(
+    stored => isSnooze(stored) || stored.kind === 'lowstock' || stored.localId === TEST_REMINDER_ID,
   );
 
-  return [...latestSnoozes, ...alerts].flatMap(({ localId, kind, refId, fireAt }) => {
+  return requests.flatMap(({ localId, kind, refId, fireAt }) => {
     const subject: ReminderSubject | undefined =
       localId === TEST_REMINDER_ID
         ? { kind: 'notice', topic: 'test' }

@@ -1,6 +1,9 @@
 import type { RootState } from '../../app/store';
+import { findById } from '../../shared/lib/records';
 import type { NotificationKind } from '../../shared/services/Notifier';
-import { isDoseOpen } from '../doses/doseLog';
+import { getDatePart } from '../../shared/time/localDateTime';
+import { listUngeneratedDoses } from '../doses/doseGeneration';
+import { isDoseOpen, parseDoseId } from '../doses/doseLog';
 import type { DoseLog } from '../doses/doseLogSchema';
 import { selectDose } from '../doses/doseSelectors';
 import { selectOccurrence } from '../events/eventSelectors';
@@ -27,10 +30,19 @@ export type Reminder = {
 
 type SubjectFinder = (state: RootState, refId: string) => ReminderSubject | undefined;
 
+/** A reminder can fire for a dose that the log lacks, when the write that generates it failed. */
+const findDose = (state: RootState, medicine: Medicine, doseId: string): DoseLog | undefined => {
+  const date = getDatePart(parseDoseId(doseId).scheduledAt);
+  return (
+    selectDose(state, doseId) ??
+    findById(listUngeneratedDoses(medicine, state.clock.date, date), doseId)
+  );
+};
+
 const SUBJECT_FINDERS: Record<NotificationKind, SubjectFinder> = {
   dose: (state, refId) => {
-    const dose = selectDose(state, refId);
-    const medicine = dose && selectMedicine(state, dose.medicineId);
+    const medicine = selectMedicine(state, parseDoseId(refId).medicineId);
+    const dose = medicine && findDose(state, medicine, refId);
     return dose && medicine && isDoseOpen(dose, medicine, state.clock.dateTime)
       ? { kind: 'dose', medicine, dose, isFollowUp: false }
       : undefined;

@@ -2,16 +2,18 @@ import { createSlice, current, isAnyOf, type PayloadAction } from '@reduxjs/tool
 
 import { medicinesChanged, pickupStatusChanged } from '../medicines/medicineActions';
 import type { ScheduledNotification } from './notificationSchema';
+import { isReplacedBy } from './storedRequests';
 
 const addRequests = (
   notifications: ScheduledNotification[],
   requests: ScheduledNotification[],
-): ScheduledNotification[] => {
-  const requestIds = requests.map(({ localId }) => localId);
-  return requests.length === 0
+): ScheduledNotification[] =>
+  requests.length === 0
     ? notifications
-    : [...notifications.filter(({ localId }) => !requestIds.includes(localId)), ...requests];
-};
+    : [
+        ...notifications.filter(stored => !requests.some(request => isReplacedBy(stored, request))),
+        ...requests,
+      ];
 
 export const scheduledNotificationsSlice = createSlice({
   name: 'scheduledNotifications',

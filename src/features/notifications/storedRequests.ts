@@ -1,4 +1,4 @@
-import type { NotificationKind } from '../../shared/services/Notifier';
+import type { NotificationKind, NotificationSummary } from '../../shared/services/Notifier';
 import type { Instant } from '../../shared/time/instant';
 import type { ScheduledNotification } from './notificationSchema';
 
@@ -39,3 +39,8 @@ export const createTestReminder = (fireAt: Instant): ScheduledNotification =>
 
 export const isSnooze = ({ localId }: { localId: string }): boolean =>
   localId.startsWith(SNOOZE_ID_PREFIX);
+
+/** A record has one snooze at most: the one that was requested last. */
+export const isReplacedBy = (earlier: NotificationSummary, later: NotificationSummary): boolean =>
+  earlier.refId === later.refId &&
+  (earlier.localId === later.localId || (isSnooze(earlier) && isSnooze(later)));
