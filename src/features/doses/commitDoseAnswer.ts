@@ -9,6 +9,7 @@ import type { Medicine } from '../medicines/medicineSchema';
 import { selectMedicine } from '../medicines/medicineSelectors';
 import { selectCanLogDoses } from '../members/memberSelectors';
 import { ChangeError, requireRecord } from '../persistence/ChangeError';
+import { advanceDoses } from './doseGeneration';
 import { applyAnswer, type DoseAnswer, parseDoseId } from './doseLog';
 import type { DoseLog } from './doseLogSchema';
 import { selectDose } from './doseSelectors';
@@ -39,14 +40,12 @@ export const convertChosenTime = (dateTime: LocalDateTime, now: Now, clock: Cloc
 };
 
 /** Saves `answer` with its effect on stock. An as-needed dose exists only while it is taken. */
-export const commitDoseAnswer = (
-  dose: DoseLog,
-  medicine: Medicine,
-  answer: DoseAnswer,
-): AppThunk<Promise<void>> => {
-  const answered = applyAnswer(dose, medicine, answer);
-  const doses = dose.isAsNeeded && answer.state !== 'taken' ? [] : [answered.dose];
-  return commitMedicineUpdates([
-    { before: { medicine, doses: [dose] }, after: { medicine: answered.medicine, doses } },
-  ]);
-};
+export const commitDoseAnswer =
+  (dose: DoseLog, medicine: Medicine, answer: DoseAnswer): AppThunk<Promise<void>> =>
+  (dispatch, getState, { clock }) => {
+    const answered = applyAnswer(dose, medicine, answer);
+    const doses = dose.isAsNeeded && answer.state !== 'taken' ? [] : [answered.dose];
+    // A dose that returns to pending may be too old for that by now, or its medicine paused.
+    const after = advanceDoses({ medicine: answered.medicine, doses }, getState().clock, clock);
+    return dispatch(commitMedicineUpdates([{ before: { medicine, doses: [dose] }, after }]));
+  };
