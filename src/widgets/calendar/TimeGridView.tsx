@@ -50,11 +50,13 @@ export const TimeGridView = ({
 
   const dispatch = useAppDispatch();
   const month = getMonth(period.from);
+  // Restoring a backup unloads older months.
+  const isMonthLoaded = useAppSelector(state => month in state.doseLogs.months);
   useEffect(() => {
-    if (!isWeek) {
+    if (!isWeek && !isMonthLoaded) {
       dispatch(loadDoseHistory(month, month));
     }
-  }, [dispatch, isWeek, month]);
+  }, [dispatch, isMonthLoaded, isWeek, month]);
 
   return (
     <GestureDetector gesture={pager.gesture} touchAction="pan-y">
