@@ -70,15 +70,19 @@ test('checking a large backup', async ({ app, capture, page }) => {
   await app.open();
   await app.openTab('Settings');
   // Validation continues from a zero-delay timer, so dropping those holds it after the first chunk.
-  await page.evaluate(() => {
+  const originalTimers = await page.evaluateHandle(() => {
     const { setTimeout } = window;
     Object.assign(window, {
       setTimeout: (handler: () => void, delayMs?: number) =>
         delayMs === 0 ? 0 : setTimeout(handler, delayMs),
     });
+    return { setTimeout };
   });
 
   await pickFile(page, 'Restore from a backup', JSON.stringify(backup));
   await expect(page.getByText('41%')).toBeVisible();
+  await originalTimers.evaluate(timers => {
+    Object.assign(window, timers);
+  });
   await capture('backup-progress');
 });

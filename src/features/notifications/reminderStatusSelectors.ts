@@ -5,7 +5,7 @@ import { createAppSelector } from '../store/createAppSelector';
 import { BUDGET_NOTICE_ID_PREFIX } from './planNotifications';
 
 /** What keeps reminders from arriving on time. */
-export type ReminderProblem = 'permission' | 'channel' | 'scheduling' | 'exactAlarms' | 'battery';
+export type ReminderProblem = 'permission' | 'channel' | 'scheduling' | 'exactAlarms';
 
 export type ReminderCoverage = {
   /** The time of the last reminder that the system holds. */
@@ -28,7 +28,6 @@ export const selectReminderProblems = createAppSelector(
       ['channel', system?.hasBlockedChannel],
       ['scheduling', hasFailure],
       ['exactAlarms', system?.isExactAlarmDenied],
-      ['battery', system?.isBatteryRestricted],
     ];
     return checks.filter(([, isPresent]) => isPresent).map(([problem]) => problem);
   },
@@ -37,11 +36,14 @@ export const selectReminderProblems = createAppSelector(
 const selectIsPermissionUndetermined = (state: RootState): boolean =>
   state.reminderStatus.system?.permission === 'undetermined';
 
-/** Battery optimisation is Android's default and rarely harms, so only Settings mentions it. */
 export const selectBannerProblem = (state: RootState): ReminderProblem | undefined =>
   selectIsPermissionUndetermined(state) && !selectHasReminders(state)
     ? undefined
-    : selectReminderProblems(state).find(problem => problem !== 'battery');
+    : selectReminderProblems(state)[0];
+
+/** Not a `ReminderProblem`: it is Android's default, and delays reminders on few phones. */
+export const selectIsBatteryRestricted = (state: RootState): boolean =>
+  state.reminderStatus.system?.isBatteryRestricted ?? false;
 
 /** After an import, the offer to set PINs comes first. */
 export const selectShouldAskPermission = (state: RootState): boolean =>

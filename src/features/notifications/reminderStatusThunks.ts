@@ -1,5 +1,5 @@
 import type { AppThunk } from '../../app/store';
-import type { Notifier } from '../../shared/services/Notifier';
+import type { Notifier, SystemSettingsPage } from '../../shared/services/Notifier';
 import { toInstant } from '../../shared/time/instant';
 import { deviceUpdated } from '../device/deviceSlice';
 import { i18n } from '../localisation/i18n';
@@ -30,7 +30,6 @@ const FIXES: Record<ReminderProblem, (notifier: Notifier) => Promise<void>> = {
   permission: requestPermission,
   channel: notifier => notifier.openSystemSettings('notifications'),
   exactAlarms: notifier => notifier.openSystemSettings('exactAlarms'),
-  battery: notifier => notifier.openSystemSettings('battery'),
   // The refresh that follows every fix schedules again.
   scheduling: async () => undefined,
 };
@@ -40,8 +39,8 @@ const callNotifier =
   (dispatch, _getState, { notifier }) =>
     call(notifier).catch(() => dispatch(showToast(i18n.t('reminders:settingsFailed'), 'error')));
 
-export const openNotificationSettings = (): AppThunk<Promise<void>> =>
-  callNotifier(notifier => notifier.openSystemSettings('notifications'));
+export const openSystemSettings = (page: SystemSettingsPage): AppThunk<Promise<void>> =>
+  callNotifier(notifier => notifier.openSystemSettings(page));
 
 /** A change in the system's settings is read when the app returns to the foreground. */
 export const fixReminderProblem =

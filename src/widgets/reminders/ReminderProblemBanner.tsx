@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
-import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -20,7 +19,6 @@ const APPEARANCES: Record<ReminderProblem, { icon: LucideIcon; hue: ThemeHue }> 
   channel: { icon: BellOff, hue: 'warning' },
   scheduling: { icon: TriangleAlert, hue: 'danger' },
   exactAlarms: { icon: AlarmClockOff, hue: 'warning' },
-  battery: { icon: BatteryMedium, hue: 'accent' },
 };
 
 export const ReminderProblemBanner = ({

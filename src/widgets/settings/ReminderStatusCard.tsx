@@ -1,3 +1,4 @@
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Send from 'lucide-react-native/icons/send';
@@ -7,11 +8,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import {
+  selectIsBatteryRestricted,
   selectReminderCoverage,
   selectReminderProblems,
 } from '../../features/notifications/reminderStatusSelectors';
 import {
-  openNotificationSettings,
+  openSystemSettings,
   sendTestReminder,
 } from '../../features/notifications/reminderStatusThunks';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
@@ -23,14 +25,16 @@ import { ReminderProblemBanner } from '../reminders/ReminderProblemBanner';
 
 type ReminderStatusCardProps = { isReadOnly: boolean };
 
-const CoverageRow = (): ReactElement => {
+const EXTERNAL_LINK_ICON = <Icon icon={ExternalLink} tone="decorative" size={18} />;
+
+const CoverageRow = ({ hasProblem }: { hasProblem: boolean }): ReactElement => {
   const { t } = useTranslation('settings', { keyPrefix: 'status' });
   const coverage = useAppSelector(selectReminderCoverage);
   const formatInstant = useFormatInstant();
   return (
     <Row
-      leading={<IconTile icon={BellRing} hue="success" />}
-      label={t('on')}
+      leading={<IconTile icon={BellRing} hue={hasProblem ? 'indigo' : 'success'} />}
+      label={t(hasProblem ? 'upcoming' : 'on')}
       description={
         coverage
           ? t(coverage.hasMore ? 'setUntil' : 'allSet', formatInstant(coverage.lastFireAt))
@@ -45,6 +49,7 @@ export const ReminderStatusCard = ({ isReadOnly }: ReminderStatusCardProps): Rea
   const { t } = useTranslation('settings', { keyPrefix: 'status' });
   const dispatch = useAppDispatch();
   const problems = useAppSelector(selectReminderProblems);
+  const isBatteryRestricted = useAppSelector(selectIsBatteryRestricted);
   const hasPermission = !problems.includes('permission');
   // After a failure, the stored list does not tell which reminders will arrive.
   const isCoverageKnown = hasPermission && !problems.includes('scheduling');
@@ -56,7 +61,7 @@ export const ReminderStatusCard = ({ isReadOnly }: ReminderStatusCardProps): Rea
       ))}
       {(isCoverageKnown || !isReadOnly) && (
         <Card variant="divided">
-          {isCoverageKnown && <CoverageRow />}
+          {isCoverageKnown && <CoverageRow hasProblem={problems.length > 0} />}
           {hasPermission && !isReadOnly && (
             <Row
               icon={Send}
@@ -69,8 +74,17 @@ export const ReminderStatusCard = ({ isReadOnly }: ReminderStatusCardProps): Rea
             <Row
               icon={SlidersHorizontal}
               label={t('systemSettings')}
-              trailing={<Icon icon={ExternalLink} tone="decorative" size={18} />}
-              onPress={() => dispatch(openNotificationSettings())}
+              trailing={EXTERNAL_LINK_ICON}
+              onPress={() => dispatch(openSystemSettings('notifications'))}
+            />
+          )}
+          {isBatteryRestricted && !isReadOnly && (
+            <Row
+              icon={BatteryMedium}
+              label={t('battery')}
+              description={t('batteryNote')}
+              trailing={EXTERNAL_LINK_ICON}
+              onPress={() => dispatch(openSystemSettings('battery'))}
             />
           )}
         </Card>
