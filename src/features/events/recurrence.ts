@@ -2,7 +2,6 @@ import { addMonths } from 'date-fns/addMonths';
 import { monthsInYear } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { setDate } from 'date-fns/setDate';
 
 import { searchForward } from '../../shared/time/horizon';
 import {
@@ -12,6 +11,7 @@ import {
   DAYS_PER_WEEK,
   getEarlier,
   getLater,
+  getMonth,
   getStartOfWeek,
   getWeekday,
   getWeekdayIndex,
@@ -21,6 +21,8 @@ import {
   toLocalDate,
 } from '../../shared/time/localDate';
 import type { Recurrence } from './recurrenceSchema';
+
+const SHORTEST_MONTH_DAY_COUNT = 28;
 
 /** The dates of a series as a sequence without an ending. Index 0 is the first occurrence. */
 type DateSequence = {
@@ -53,33 +55,33 @@ const createWeeklySequence = (startDate: LocalDate, recurrence: Recurrence): Dat
 };
 
 const getDayInMonth = (firstOfMonth: Date, startDay: number, recurrence: Recurrence): number => {
-  const dayCount = getDaysInMonth(firstOfMonth);
-  const [weekday = 0] = recurrence.weekdays;
   if (!recurrence.weekdayOrdinal) {
-    return Math.min(recurrence.dayOfMonth ?? startDay, dayCount);
+    const day = recurrence.dayOfMonth ?? startDay;
+    return day <= SHORTEST_MONTH_DAY_COUNT ? day : Math.min(day, getDaysInMonth(firstOfMonth));
   }
+  const [weekday = 0] = recurrence.weekdays;
   const firstMatchingDay = 1 + getWeekdayIndex(weekday, firstOfMonth.getDay());
   const weekCount =
     recurrence.weekdayOrdinal > 0
       ? recurrence.weekdayOrdinal - 1
-      : Math.floor((dayCount - firstMatchingDay) / DAYS_PER_WEEK);
+      : Math.floor((getDaysInMonth(firstOfMonth) - firstMatchingDay) / DAYS_PER_WEEK);
   return firstMatchingDay + weekCount * DAYS_PER_WEEK;
 };
 
 const createMonthlySequence = (startDate: LocalDate, recurrence: Recurrence): DateSequence => {
-  const start = parseLocalDate(startDate);
+  const startMonth = parseLocalDate(`${getMonth(startDate)}-01`);
+  const startDay = Number(startDate.slice(8));
   const periodMonths = recurrence.interval * (recurrence.freq === 'yearly' ? monthsInYear : 1);
   const getDateInPeriod = (periodIndex: number): LocalDate => {
-    const firstOfMonth = addMonths(setDate(start, 1), periodIndex * periodMonths);
-    return toLocalDate(
-      setDate(firstOfMonth, getDayInMonth(firstOfMonth, start.getDate(), recurrence)),
-    );
+    const firstOfMonth = addMonths(startMonth, periodIndex * periodMonths);
+    const day = getDayInMonth(firstOfMonth, startDay, recurrence);
+    return addDaysToDate(toLocalDate(firstOfMonth), day - 1);
   };
   const skippedCount = getDateInPeriod(0) < startDate ? 1 : 0;
   return {
     getDate: index => getDateInPeriod(index + skippedCount),
     estimateIndex: date =>
-      Math.ceil(differenceInCalendarMonths(parseLocalDate(date), start) / periodMonths) -
+      Math.ceil(differenceInCalendarMonths(parseLocalDate(date), startMonth) / periodMonths) -
       skippedCount,
   };
 };
@@ -130,12 +132,14 @@ export const listOccurrenceDates = (
   }
   const sequence = createSequence(startDate, recurrence);
   const dates: LocalDate[] = [];
-  for (let index = findFirstIndexFrom(sequence, from); index < indexLimit; index += 1) {
+  for (let index = Math.max(0, sequence.estimateIndex(from)); index < indexLimit; index += 1) {
     const date = sequence.getDate(index);
     if (date > lastDate) {
       break;
     }
-    dates.push(date);
+    if (date >= from) {
+      dates.push(date);
+    }
   }
   return dates;
 };

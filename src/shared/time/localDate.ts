@@ -1,6 +1,5 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 /** A calendar date, `YYYY-MM-DD`. String order is chronological order. */
@@ -25,22 +24,35 @@ export const padNumber = (value: number, digitCount = 2): string =>
 export const parseLocalDate = (date: LocalDate): Date =>
   new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10)), 12);
 
-export const toLocalDate = (date: Date): LocalDate =>
-  `${padNumber(date.getFullYear(), 4)}-${padNumber(date.getMonth() + 1)}-${padNumber(
-    date.getDate(),
-  )}`;
+const joinDateFields = (year: number, monthIndex: number, day: number): LocalDate =>
+  `${padNumber(year, 4)}-${padNumber(monthIndex + 1)}-${padNumber(day)}`;
 
-export const addDaysToDate = (date: LocalDate, dayCount: number): LocalDate =>
-  dayCount === 0 ? date : toLocalDate(addDays(parseLocalDate(date), dayCount));
+export const toLocalDate = (date: Date): LocalDate =>
+  joinDateFields(date.getFullYear(), date.getMonth(), date.getDate());
+
+/**
+ * Days are counted in UTC, where each has 24 hours. date-fns uses the local methods of `Date`, and
+ * Hermes looks up the time zone in every one of them.
+ */
+const toUtcMidnightMs = (date: LocalDate): number => Date.parse(date.slice(0, 10));
+
+export const addDaysToDate = (date: LocalDate, dayCount: number): LocalDate => {
+  if (dayCount === 0) {
+    return date;
+  }
+  const result = new Date(toUtcMidnightMs(date) + dayCount * millisecondsInDay);
+  return joinDateFields(result.getUTCFullYear(), result.getUTCMonth(), result.getUTCDate());
+};
 
 /** Uses the last day of the resulting month when that month is shorter. */
 export const addMonthsToDate = (date: LocalDate, monthCount: number): LocalDate =>
   toLocalDate(addMonths(parseLocalDate(date), monthCount));
 
 export const countDaysBetween = (from: LocalDate, to: LocalDate): number =>
-  from === to ? 0 : differenceInCalendarDays(parseLocalDate(to), parseLocalDate(from));
+  from === to ? 0 : (toUtcMidnightMs(to) - toUtcMidnightMs(from)) / millisecondsInDay;
 
-export const getWeekday = (date: LocalDate): Weekday => parseLocalDate(date).getDay() as Weekday;
+export const getWeekday = (date: LocalDate): Weekday =>
+  new Date(toUtcMidnightMs(date)).getUTCDay() as Weekday;
 
 /** Returns the number of days from `weekStart` forward to `weekday`, from 0 to 6. */
 export const getWeekdayIndex = (weekday: number, weekStart: number): number =>
