@@ -16,7 +16,8 @@ import {
 /** Each of these slices is stored whole, under a key of the same name. */
 export const COLLECTION_SCHEMAS = {
   members: z.array(memberSchema),
-  events: z.array(eventSchema),
+  // Start-up validates every event, and years of use leave thousands.
+  events: z.compile(z.array(eventSchema)),
   eventExceptions: z.array(eventExceptionSchema),
   medicines: z.array(medicineSchema),
   reminderTemplates: z.array(reminderTemplateSchema),
