@@ -63,6 +63,7 @@ const OffsetChoices = ({
       <Divider />
       <TextField
         label={t('reminders.custom')}
+        placeholder={t('reminders.customPlaceholder')}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submit}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import type { Recurrence } from '../../../features/events/recurrenceSchema';
 import type { LocalDate } from '../../../shared/time/localDate';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
+import { remountOnOpen } from '../../../shared/ui/remountOnOpen';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { useRecurrenceText } from '../useRecurrenceText';
 import { RepeatEndingFields } from './RepeatEndingFields';
@@ -26,7 +27,7 @@ type CustomRepeatSheetProps = {
   onConfirm: (recurrence: Recurrence) => void;
 };
 
-export const CustomRepeatSheet = ({
+const CustomRepeatForm = ({
   isOpen,
   onClose,
   startDate,
@@ -36,17 +37,11 @@ export const CustomRepeatSheet = ({
   const { t } = useTranslation(['events', 'common']);
   const { formatRule, formatPreview } = useRecurrenceText(startDate);
   const schema = useMemo(() => createRecurrenceDraftSchema(startDate), [startDate]);
-  const { control, formState, handleSubmit, reset, watch } = useForm({
+  const { control, formState, handleSubmit, watch } = useForm({
     defaultValues: createRecurrenceDraft(recurrence, startDate),
     resolver: zodResolver(schema),
   });
   const draft = schema.safeParse(watch()).data;
-
-  useEffect(() => {
-    if (isOpen) {
-      reset(createRecurrenceDraft(recurrence, startDate));
-    }
-  }, [isOpen, recurrence, reset, startDate]);
 
   return (
     <Sheet
@@ -69,3 +64,5 @@ export const CustomRepeatSheet = ({
     </Sheet>
   );
 };
+
+export const CustomRepeatSheet = remountOnOpen(CustomRepeatForm);
