@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { selectOccurrence } from '../../features/events/eventSelectors';
 import { deleteEvent } from '../../features/events/eventThunks';
@@ -11,10 +10,7 @@ import { selectCanManageFamily } from '../../features/members/memberSelectors';
 import type { RootScreenProps } from '../../features/navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { showToast } from '../../features/toasts/showToast';
-import { SPACING } from '../../shared/theme/tokens';
-import { Screen } from '../../shared/ui/Screen';
-import { ScreenBody } from '../../shared/ui/ScreenBody';
-import { StackHeader } from '../../shared/ui/StackHeader';
+import { FormScreen } from '../../shared/ui/FormScreen';
 import { EventActions } from '../../widgets/events/detail/EventActions';
 import { EventFields } from '../../widgets/events/detail/EventFields';
 import { EventHeading } from '../../widgets/events/detail/EventHeading';
@@ -50,30 +46,21 @@ export const EventDetailScreen = ({
   };
 
   return (
-    <Screen>
-      <StackHeader
-        right={
-          canManage && (
-            <EventActions
-              occurrence={occurrence}
-              onEdit={scope => navigation.navigate('EventEditor', { mode: 'edit', scope, ...key })}
-              onDelete={deleteOccurrence}
-            />
-          )
-        }
-      />
-      <ScreenBody>
-        <EventHeading occurrence={occurrence} />
-        {isPickup(occurrence) && <PickupCard pickup={occurrence} />}
-        <EventFields occurrence={occurrence} />
-        <View style={styles.statusAction}>
-          <StatusAction occurrence={occurrence} />
-        </View>
-      </ScreenBody>
-    </Screen>
+    <FormScreen
+      right={
+        canManage && (
+          <EventActions
+            occurrence={occurrence}
+            onEdit={scope => navigation.navigate('EventEditor', { mode: 'edit', scope, ...key })}
+            onDelete={deleteOccurrence}
+          />
+        )
+      }
+      footer={<StatusAction occurrence={occurrence} />}
+    >
+      <EventHeading occurrence={occurrence} />
+      {isPickup(occurrence) && <PickupCard pickup={occurrence} />}
+      <EventFields occurrence={occurrence} />
+    </FormScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  statusAction: { marginTop: 'auto', paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
-});

@@ -32,7 +32,11 @@ export const EventHeading = ({ occurrence }: EventHeadingProps): ReactElement =>
     <View style={[styles.heading, isLargeText && styles.stacked]}>
       <IconTile icon={CATEGORY_ICONS[category]} hue={hue} size={TILE_SIZE} />
       <View style={styles.texts}>
-        <Text variant="title" isHeader style={status === 'cancelled' && styles.cancelledTitle}>
+        <Text
+          variant={isLargeText ? 'heading' : 'title'}
+          isHeader
+          style={status === 'cancelled' && styles.cancelledTitle}
+        >
           {title}
         </Text>
         <View style={styles.details}>
