@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import { name as componentName } from '../../app.json';
 import { App } from '../../src/app/App';
 import { applyFontScale } from './applyFontScale';
+import { ignoreClicksAfterDrags } from './ignoreClicksAfterDrags';
 import { openPreviewPhone } from './openPreviewPhone';
 import type { PreviewPhone } from './PreviewPhone';
 import { SystemBars } from './SystemBars';
@@ -21,6 +22,7 @@ export const mountPhone = async (rootTag: HTMLElement): Promise<void> => {
     ...Array.from(document.fonts).map(font => font.load()),
   ]);
   applyFontScale(phone.settings.fontScale);
+  ignoreClicksAfterDrags();
 
   const Root = () => (
     <>
