@@ -7,6 +7,7 @@ import {
   selectDaySummaries,
   selectEmptyReason,
   selectGridDays,
+  selectInitialHour,
   selectShownOccurrences,
   selectShownTodayDoses,
   selectTomorrowOccurrences,
@@ -96,6 +97,12 @@ describe('time grids', () => {
       { blocks: [{ start: 17 * 60, end: 24 * 60 }] },
       { blocks: [{ start: 0, end: 9 * 60 }] },
     ]);
+  });
+
+  test('another day opens on its first event, not on an earlier dose', async () => {
+    const { state } = await openTestPhone({ events: [FOOTBALL], medicines: [buildMedicine()] });
+
+    expect(selectInitialHour(state, '2027-03-02', '2027-03-02')).toBe(17);
   });
 
   test('a dose during an event is placed beside it', async () => {

@@ -103,12 +103,19 @@ const selectDayGrid = createAppSelector(
 export const selectGridDays = (state: RootState, from: LocalDate, to: LocalDate): GridDay[] =>
   from === to ? selectDayGrid(state, from, to) : selectWeekGrid(state, from, to);
 
+/** The blocks that a grid scrolls to: its events or, when it has none, its doses. */
+export const selectMainBlocks = createAppSelector([selectGridDays], days => {
+  const blocks = days.flatMap(day => day.blocks);
+  const eventBlocks = blocks.filter(block => 'occurrence' in block);
+  return eventBlocks.length > 0 ? eventBlocks : blocks;
+});
+
 export const selectCurrentMinute = (state: RootState): number =>
   toMinuteOfDay(getTimePart(selectNowDateTime(state)));
 
 export const selectInitialHour = (state: RootState, from: LocalDate, to: LocalDate): number =>
   getInitialHour(
-    selectGridDays(state, from, to).flatMap(({ blocks }) => blocks),
+    selectMainBlocks(state, from, to),
     includesDate({ from, to }, selectToday(state)) ? selectCurrentMinute(state) : null,
   );
 

@@ -78,5 +78,5 @@ export const CalendarScreen = (): ReactElement => {
 };
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  header: { backgroundColor: colours.surface, zIndex: 1 },
+  header: { backgroundColor: colours.surface },
 }));

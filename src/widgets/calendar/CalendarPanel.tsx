@@ -15,7 +15,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     backgroundColor: colours.surface,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
-    minHeight: RADIUS.card,
+    minHeight: SPACING.lg,
     paddingBottom: SPACING.md,
   },
 }));

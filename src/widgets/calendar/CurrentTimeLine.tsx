@@ -8,31 +8,22 @@ import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { RADIUS } from '../../shared/theme/tokens';
 
 const DOT_SIZE = 8;
+const LINE_HEIGHT = 2;
 
+/** Only the dot is above the blocks: a line through a title would read as done or cancelled. */
 export const CurrentTimeLine = ({ hourHeight }: { hourHeight: number }): ReactElement => {
   const styles = useStyles();
-  const top = (useAppSelector(selectCurrentMinute) / minutesInHour) * hourHeight - DOT_SIZE / 2;
+  const y = (useAppSelector(selectCurrentMinute) / minutesInHour) * hourHeight;
   return (
-    <View style={[styles.marker, { top }]} testID="calendar.currentTime">
-      <View style={styles.dot} />
-      <View style={styles.line} />
-    </View>
+    <>
+      <View style={[styles.mark, styles.line, { top: y - LINE_HEIGHT / 2 }]} />
+      <View style={[styles.mark, styles.dot, { top: y - DOT_SIZE / 2 }]} />
+    </>
   );
 };
 
 const useStyles = createThemedStyles(({ hues }) => ({
-  marker: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    pointerEvents: 'none',
-    position: 'absolute',
-    width: '100%',
-  },
-  dot: {
-    backgroundColor: hues.danger.text,
-    borderRadius: RADIUS.pill,
-    height: DOT_SIZE,
-    width: DOT_SIZE,
-  },
-  line: { backgroundColor: hues.danger.text, flex: 1, height: 2 },
+  mark: { backgroundColor: hues.danger.text, pointerEvents: 'none', position: 'absolute' },
+  line: { height: LINE_HEIGHT, width: '100%' },
+  dot: { borderRadius: RADIUS.pill, height: DOT_SIZE, width: DOT_SIZE, zIndex: 1 },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Occurrence } from '../../features/events/occurrences';
+import { joinDetails } from '../../features/medicines/describeMedicine';
 import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../shared/theme/tokens';
 import { Text } from '../../shared/ui/Text';
 import { useEventMembers } from '../events/useEventMembers';
@@ -10,7 +11,14 @@ import { EventIcon, EventSurface, EventTitle } from './EventSurface';
 import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 import { useTimeRangeText } from './useTimeRangeText';
 
-type EventBlockProps = { occurrence: Occurrence; width: number; height: number; textScale: number };
+type EventBlockProps = {
+  occurrence: Occurrence;
+  width: number;
+  height: number;
+  textScale: number;
+  /** The event began the day before. Its text goes at the end, as midnight is rarely in view. */
+  isContinuation: boolean;
+};
 
 const COMPACT_PADDING = 3;
 const MIN_TITLE_WIDTH = 30;
@@ -19,16 +27,26 @@ const MIN_ICON_WIDTH = 16;
 const MIN_DETAILED_WIDTH = 110;
 /** The width of a detailed block that avatars may not take from its icon and text. */
 const RESERVED_WIDTH = 124;
+const MIN_LOCATION_WIDTH = 220;
 const MIN_TWO_LINE_TITLE_HEIGHT = 76;
 
 /** Each word is its own text, so that a narrow block cuts a long word instead of splitting it. */
-const CompactBlock = ({ occurrence, width, height, textScale }: EventBlockProps) => {
+const CompactBlock = ({
+  occurrence,
+  width,
+  height,
+  textScale,
+  isContinuation,
+}: EventBlockProps) => {
   const { hue } = useEventMembers(occurrence.memberIds);
   const lineHeight = TYPOGRAPHY.small.lineHeight * Math.min(textScale, MAX_GRID_FONT_SCALE);
   const lineCount = Math.max(1, Math.floor((height - 2 * COMPACT_PADDING) / lineHeight));
   const hasTitle = width >= MIN_TITLE_WIDTH;
   return (
-    <EventSurface occurrence={occurrence} style={styles.compactBlock}>
+    <EventSurface
+      occurrence={occurrence}
+      style={[styles.compactBlock, isContinuation && styles.compactContinuation]}
+    >
       {hasTitle && (
         <View style={[styles.words, { maxHeight: lineCount * lineHeight }]}>
           {occurrence.title.split(' ').map((word, index) => (
@@ -54,14 +72,24 @@ const CompactBlock = ({ occurrence, width, height, textScale }: EventBlockProps)
   );
 };
 
-const DetailedBlock = ({ occurrence, width, height, textScale }: EventBlockProps) => {
+const DetailedBlock = ({
+  occurrence,
+  width,
+  height,
+  textScale,
+  isContinuation,
+}: EventBlockProps) => {
   const { members, hue } = useEventMembers(occurrence.memberIds);
   const timeRange = useTimeRangeText(occurrence);
   const isShort = height < SIZES.control * textScale;
   return (
     <EventSurface
       occurrence={occurrence}
-      style={[styles.detailedBlock, isShort && styles.shortBlock]}
+      style={[
+        styles.detailedBlock,
+        isShort && styles.shortBlock,
+        isContinuation && styles.detailedContinuation,
+      ]}
     >
       <View style={styles.icon}>
         <EventIcon occurrence={occurrence} tone={hue} size={SIZES.smallIcon} />
@@ -75,7 +103,7 @@ const DetailedBlock = ({ occurrence, width, height, textScale }: EventBlockProps
           {occurrence.title}
         </EventTitle>
         <Text variant="caption" tone="secondary" numberOfLines={1}>
-          {[timeRange, occurrence.location].filter(Boolean).join(' · ')}
+          {joinDetails(timeRange, width >= MIN_LOCATION_WIDTH * textScale && occurrence.location)}
         </Text>
       </View>
       <AvatarStack
@@ -97,6 +125,7 @@ const styles = StyleSheet.create({
     paddingLeft: COMPACT_PADDING,
     paddingVertical: COMPACT_PADDING,
   },
+  compactContinuation: { justifyContent: 'flex-end' },
   words: { columnGap: 3, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   loneIcon: { alignItems: 'center', paddingRight: COMPACT_PADDING, paddingTop: 2 },
   detailedBlock: {
@@ -106,9 +135,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 6,
     paddingHorizontal: 10,
-    paddingTop: 10,
+    paddingVertical: 10,
   },
-  shortBlock: { paddingTop: 5 },
+  shortBlock: { paddingVertical: 5 },
+  detailedContinuation: { flexWrap: 'wrap', alignContent: 'flex-end' },
   icon: { paddingTop: 2 },
   texts: { flex: 1 },
 });

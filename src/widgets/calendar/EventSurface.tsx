@@ -35,7 +35,10 @@ export const EventSurface = ({ occurrence, style, children }: EventSurfaceProps)
   const { title, category, start, status } = occurrence;
   const firstDate = formatDate(getDatePart(start), 'short');
   const lastDate = formatDate(getLastDate(occurrence), 'short');
-  const backgroundColor = status === 'cancelled' ? colours.inputBackground : hues[hue].tint;
+  const paint =
+    status === 'cancelled'
+      ? [styles.outline, { backgroundColor: colours.surface, borderColor: hues[hue].fill }]
+      : { backgroundColor: hues[hue].tint };
   return (
     <Pressable
       role="button"
@@ -47,12 +50,7 @@ export const EventSurface = ({ occurrence, style, children }: EventSurfaceProps)
         ...members.map(({ name }) => name),
       )}
       onPress={() => navigation.navigate('EventDetail', getOccurrenceKey(occurrence))}
-      style={({ pressed }) => [
-        styles.surface,
-        { backgroundColor },
-        style,
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [styles.surface, paint, style, pressed && styles.pressed]}
     >
       {children}
     </Pressable>
@@ -78,6 +76,7 @@ export const EventIcon = ({ occurrence, ...iconProps }: EventIconProps): ReactEl
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden' },
+  outline: { borderStyle: 'dashed', borderWidth: 1 },
   pressed: { opacity: 0.7 },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -7,8 +7,8 @@ import type { GridBlock } from '../../features/calendar/gridLayout';
 import { selectToday } from '../../features/clock/clockSlice';
 import { useAppSelector } from '../../features/store/hooks';
 import { SPACING } from '../../shared/theme/tokens';
-import type { DateRange } from '../../shared/time/localDate';
-import type { LocalDateTime } from '../../shared/time/localDateTime';
+import type { DateRange, LocalDate } from '../../shared/time/localDate';
+import { getDatePart, type LocalDateTime } from '../../shared/time/localDateTime';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { DoseBlock } from './DoseBlock';
 import { EmptyHours } from './EmptyHours';
@@ -31,7 +31,7 @@ export const GridPage = memo(({ from, to, onHourPress }: GridPageProps) => {
   const inset = isDayView ? SPACING.sm : 0;
   const blocksWidth = daysWidth / days.length - 2 * inset;
 
-  const renderBlock = (block: GridBlock) => {
+  const renderBlock = (block: GridBlock, date: LocalDate) => {
     const frame = {
       top: (block.start / minutesInHour) * hourHeight + BLOCK_GAP / 2,
       height: ((block.end - block.start) / minutesInHour) * hourHeight - BLOCK_GAP,
@@ -48,6 +48,7 @@ export const GridPage = memo(({ from, to, onHourPress }: GridPageProps) => {
             width={frame.width}
             height={frame.height}
             textScale={textScale}
+            isContinuation={getDatePart(block.occurrence.start) < date}
           />
         )}
       </View>
@@ -59,8 +60,8 @@ export const GridPage = memo(({ from, to, onHourPress }: GridPageProps) => {
       {days.map(({ date, blocks }) => (
         <View key={date} style={styles.day}>
           {onHourPress && <EmptyHours date={date} hourHeight={hourHeight} onPress={onHourPress} />}
-          {blocks.map(renderBlock)}
           {date === today && <CurrentTimeLine hourHeight={hourHeight} />}
+          {blocks.map(block => renderBlock(block, date))}
         </View>
       ))}
     </View>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { AgendaItem } from '../../features/calendar/agenda';
 import { selectTomorrowOccurrences } from '../../features/calendar/calendarSelectors';
 import { getOccurrenceId } from '../../features/events/occurrences';
+import { joinDetails } from '../../features/medicines/describeMedicine';
 import { useAppSelector } from '../../features/store/hooks';
 import { SPACING } from '../../shared/theme/tokens';
 import { Text } from '../../shared/ui/Text';
@@ -36,7 +37,7 @@ export const TodayAgenda = memo(({ isHiddenWhenEmpty }: TodayAgendaProps) => {
   return (
     <>
       {!(isEmpty && isHiddenWhenEmpty) && (
-        <TitledCard title={t('today')} detail={counts.filter(Boolean).join(' · ')}>
+        <TitledCard title={t('today')} detail={joinDetails(...counts)}>
           {remainingItems.map(renderItem)}
           {remainingItems.length === 0 && (
             <Text tone="secondary" isCentred style={styles.message}>

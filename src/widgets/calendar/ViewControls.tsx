@@ -1,3 +1,4 @@
+import Calendar1 from 'lucide-react-native/icons/calendar-1';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,9 @@ import { CALENDAR_VIEWS } from '../../features/settings/settingsSchema';
 import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { SPACING } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/Button';
+import { IconButton } from '../../shared/ui/IconButton';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 
 type ViewControlsProps = {
   view: CalendarView;
@@ -18,6 +21,7 @@ type ViewControlsProps = {
 export const ViewControls = memo(({ view, onViewChange, onTodayPress }: ViewControlsProps) => {
   const { t } = useTranslation('calendar');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <SegmentedControl
@@ -27,19 +31,24 @@ export const ViewControls = memo(({ view, onViewChange, onTodayPress }: ViewCont
         onChange={onViewChange}
         style={styles.views}
       />
-      <Button
-        label={t('today')}
-        variant="text"
-        isCompact
-        onPress={onTodayPress}
-        style={styles.todayButton}
-      />
+      {isLargeText ? (
+        <IconButton icon={Calendar1} label={t('today')} tone="accent" onPress={onTodayPress} />
+      ) : (
+        <Button
+          label={t('today')}
+          variant="text"
+          isCompact
+          onPress={onTodayPress}
+          style={styles.todayButton}
+        />
+      )}
     </View>
   );
 });
 
 const useStyles = createThemedStyles(({ colours }) => ({
   row: {
+    alignItems: 'center',
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingBottom: SPACING.xs,

@@ -2,7 +2,7 @@ import { minutesInHour } from 'date-fns/constants';
 import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
-import { selectGridDays, selectInitialHour } from '../../features/calendar/calendarSelectors';
+import { selectInitialHour, selectMainBlocks } from '../../features/calendar/calendarSelectors';
 import type { Period } from '../../features/calendar/periods';
 import { areAllBlocksHidden } from '../../features/calendar/scrollPosition';
 import { useAppSelector } from '../../features/store/hooks';
@@ -19,7 +19,7 @@ export const useGridScroll = (
   resetCount: number,
 ): GridScrollProps => {
   const ref = useRef<ScrollView>(null);
-  const days = useAppSelector(state => selectGridDays(state, from, to));
+  const blocks = useAppSelector(state => selectMainBlocks(state, from, to));
   const relevantY = useAppSelector(state => selectInitialHour(state, from, to)) * hourHeight;
   const [contentOffset] = useState({ x: 0, y: relevantY });
   const viewport = useRef({ y: relevantY, height: 0 });
@@ -30,7 +30,6 @@ export const useGridScroll = (
   const revealBlocks = useEffectEvent(() => {
     const { y, height } = viewport.current;
     const minuteHeight = hourHeight / minutesInHour;
-    const blocks = days.flatMap(day => day.blocks);
     if (areAllBlocksHidden(blocks, { start: y / minuteHeight, end: (y + height) / minuteHeight })) {
       scrollToRelevantHour();
     }
