@@ -188,6 +188,16 @@ describe('stopping a medicine', () => {
     expect(listPendingTimes(phone)[0]).toBe('2027-03-05T20:00');
   });
 
+  test('and resuming it after travel west offers a missed dose that is ahead again', async () => {
+    const phone = await openPhoneWithMedicine({}, { localTime: '2027-03-01T09:00' });
+    await phone.run(updateMedicine(MEDICINE_ID, { status: 'paused' }));
+    phone.services.clock.timeZone = 'America/Los_Angeles';
+
+    await phone.run(updateMedicine(MEDICINE_ID, { status: 'active' }));
+
+    expect(describeDosesOn(phone, '2027-03-01')).toEqual(['08:00 pending', '20:00 pending']);
+  });
+
   test('and resuming it does not offer again a dose that was taken early', async () => {
     const phone = await openPhoneWithMedicine();
     await phone.run(answerDose(MORNING_DOSE_ID, 'taken'));

@@ -13,7 +13,7 @@ import { getDatePart } from '../../shared/time/localDateTime';
 import type { Now } from '../../shared/time/now';
 import type { Medicine } from '../medicines/medicineSchema';
 import { findNextDoseTime, listScheduledTimes } from '../medicines/schedule';
-import { createPendingDose, isAnswered } from './doseLog';
+import { createPendingDose } from './doseLog';
 import type { DoseLog } from './doseLogSchema';
 
 const MISSED_AFTER_MS = 12 * millisecondsInHour;
@@ -95,6 +95,10 @@ export const advanceDoses = (
   };
 };
 
+/** A missed dose is ahead only after travel west or a clock change, and it is offered again. */
+const isOutstanding = ({ state, scheduledAt }: DoseLog, now: Now): boolean =>
+  state === 'pending' || (state === 'missed' && scheduledAt > now.dateTime);
+
 /**
  * Returns the pending doses of `date` under a new schedule: the latest of its times, up to the
  * daily count less the doses already logged. A time that has passed is used only in place of a
@@ -107,8 +111,8 @@ const listReplacementDoses = (
 ): DoseLog[] => {
   const isPast = ({ scheduledAt }: DoseLog): boolean => scheduledAt < now.dateTime;
   const dayDoses = doses.filter(({ scheduledAt }) => getDatePart(scheduledAt) === date);
-  const pendingDoses = dayDoses.filter(({ state }) => state === 'pending');
-  const loggedDoses = dayDoses.filter(({ state }) => state !== 'pending');
+  const pendingDoses = dayDoses.filter(dose => isOutstanding(dose, now));
+  const loggedDoses = dayDoses.filter(dose => !isOutstanding(dose, now));
   const candidates = omitExisting(
     listScheduledDoses(medicine, { from: date, to: date }),
     loggedDoses,
@@ -127,9 +131,7 @@ const listReplacementDoses = (
 const rescheduleDoses = ({ medicine, doses }: MedicineWithDoses, now: Now): MedicineWithDoses => {
   const tomorrow = addDaysToDate(now.date, 1);
   const isKept = (dose: DoseLog): boolean =>
-    isAnswered(dose) ||
-    getDatePart(dose.scheduledAt) < now.date ||
-    (dose.state === 'missed' && dose.scheduledAt <= now.dateTime);
+    !isOutstanding(dose, now) || getDatePart(dose.scheduledAt) < now.date;
   return {
     medicine: { ...medicine, generatedThrough: tomorrow },
     doses: [
@@ -154,11 +156,10 @@ export const applyMedicineEdit = (
   now: Now,
   clock: Clock,
 ): MedicineWithDoses => {
-  // A missed dose is ahead only after the clock was set back, and it will be offered again.
-  const isOutstanding = ({ state, scheduledAt }: DoseLog): boolean =>
-    state === 'pending' || (state === 'missed' && scheduledAt > now.dateTime);
   const doses = previous.doses.map(dose =>
-    isOutstanding(dose) ? { ...dose, amount: medicine.doseAmount, unit: medicine.doseUnit } : dose,
+    isOutstanding(dose, now)
+      ? { ...dose, amount: medicine.doseAmount, unit: medicine.doseUnit }
+      : dose,
   );
   const shouldReschedule =
     medicine.status === 'active' &&
