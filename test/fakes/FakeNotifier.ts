@@ -8,7 +8,7 @@ import type {
 } from '../../src/shared/services/Notifier';
 
 const compareFireAt = (first: NotificationRequest, second: NotificationRequest) =>
-  Date.parse(first.fireAt) - Date.parse(second.fireAt);
+  Number(first.fireAt > second.fireAt) - Number(first.fireAt < second.fireAt);
 
 /** Models the system's notification centre: pending triggers, and a tray of displayed ones. */
 export class FakeNotifier implements Notifier {

@@ -100,6 +100,6 @@ export class ReminderChecker {
       ({ key, fireAt }) =>
         key === reminder.key && (fireAt === reminder.fireAt || reminder.isWorthDisplayingLate),
     );
-    return wasPending || /^(alert|snooze)/.test(reminder.key);
+    return wasPending || reminder.type === 'alert' || reminder.type === 'snooze';
   }
 }

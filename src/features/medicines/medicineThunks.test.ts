@@ -8,7 +8,7 @@ import {
   openPhoneWithMedicine,
 } from '../../../test/fixtures/phoneQueries';
 import { buildMedicine, MAYA } from '../../../test/fixtures/records';
-import { openTestPhone, type TestPhone } from '../../../test/fixtures/TestPhone';
+import { openTestPhone, TestPhone } from '../../../test/fixtures/TestPhone';
 import { formatQuantity } from '../../shared/lib/quantity';
 import { answerDose } from '../doses/doseThunks';
 import { quantityTextSchema } from '../localisation/fieldSchemas';
@@ -177,6 +177,21 @@ describe('the low-stock alert, with a threshold of 5 and a stock of 6', () => {
     await phone.run(updateMedicine(MEDICINE_ID, { status: 'active' }));
 
     expect([countWhilePaused, countAlerts(phone)]).toEqual([0, 1]);
+  });
+
+  test('waits behind 60 overdue reminders', async () => {
+    const medicines = Array.from({ length: 60 }, (_, index) => buildMedicine({ id: `id${index}` }));
+    const phone = new TestPhone({ medicines: [buildMedicine(FIELDS), ...medicines] });
+    phone.notifier.status.permission = 'denied';
+    await phone.open();
+    phone.advanceTo('2027-03-01T08:05');
+    await phone.run(adjustStock(MEDICINE_ID, -1));
+
+    phone.notifier.status.permission = 'granted';
+    await phone.open();
+    await phone.open();
+
+    expect(countAlerts(phone)).toBe(1);
   });
 
   test('survives a restart when the system rejected it', async () => {

@@ -1,4 +1,4 @@
-import { type MedicineFields,MedicineModel } from './MedicineModel';
+import { type MedicineFields, MedicineModel } from './MedicineModel';
 import { DAY, formatDate, getDay, HOUR, type ModelClock } from './time';
 
 /** Every repeating event is finite, so the model holds each occurrence as its own record. */
@@ -16,6 +16,7 @@ export type Occurrence = {
 export type Reminder = {
   /** Stays the same across time zones. Each key is delivered once. */
   key: string;
+  type: 'dose' | 'event' | 'snooze' | 'alert';
   refId: string;
   fireAt: number;
   /** Whether travel past its time must display it at once. */
@@ -23,7 +24,7 @@ export type Reminder = {
 };
 
 /** A snooze or a low-stock alert. */
-type Request = { refId: string; fireAt: number; key: string };
+type Request = Omit<Reminder, 'isWorthDisplayingLate'>;
 
 export const getOccurrenceId = ({ eventId, day }: Occurrence) => `${eventId}@${formatDate(day)}`;
 
@@ -70,7 +71,7 @@ export class FamilyModel {
   snoozeReminder(refId: string) {
     if (this.isUnresolved(refId)) {
       const fireAt = this.clock.instant + this.settings.snoozeMinutes;
-      this.snoozesByRefId.set(refId, this.createRequest(refId, fireAt));
+      this.snoozesByRefId.set(refId, this.createRequest('snooze', refId, fireAt));
     }
   }
 
@@ -81,7 +82,7 @@ export class FamilyModel {
       if (medicine.stock > medicine.fields.threshold) {
         this.alertsByMedicineId.delete(medicine.id);
       } else if (medicine.isActive && !this.alertsByMedicineId.has(medicine.id)) {
-        const alert = this.createRequest(medicine.id, this.clock.instant);
+        const alert = this.createRequest('alert', medicine.id, this.clock.instant);
         this.alertsByMedicineId.set(medicine.id, alert);
       }
     }
@@ -137,9 +138,8 @@ export class FamilyModel {
     ].filter(({ key }) => !this.deliveredAtByKey.has(key));
   }
 
-  private createRequest(refId: string, fireAt: number): Request {
-    const type = this.medicines.some(({ id }) => id === refId) ? 'alert' : 'snooze';
-    return { refId, fireAt, key: `${type} ${++this.requestCount} ${refId}` };
+  private createRequest(type: Reminder['type'], refId: string, fireAt: number): Request {
+    return { type, refId, fireAt, key: `${type} ${++this.requestCount} ${refId}` };
   }
 
   private listDoseReminders(medicine: MedicineModel, lastDay: number): Reminder[] {
@@ -155,6 +155,7 @@ export class FamilyModel {
       const offsets = hasFollowUp ? [...doseOffsets, -followUpMinutes] : doseOffsets;
       return offsets.map(offset => ({
         key: `dose ${dose.id} ${offset < 0 ? 'follow-up' : offset}`,
+        type: 'dose',
         refId: dose.id,
         fireAt: dueAt - offset,
         isWorthDisplayingLate: offset >= 0,
@@ -170,6 +171,7 @@ export class FamilyModel {
     const refId = getOccurrenceId(occurrence);
     return offsets.map(offset => ({
       key: `event ${refId} ${start} ${offset}`,
+      type: 'event',
       refId,
       // Whole days count on the wall clock.
       fireAt: this.clock.zone.toInstant(start - getDay(offset) * DAY) - (offset % DAY),
