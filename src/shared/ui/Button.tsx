@@ -14,6 +14,7 @@ import { Text } from './Text';
 const LABEL_TONES = {
   primary: 'onGradient',
   secondary: 'primary',
+  outlined: 'secondary',
   danger: 'danger',
   text: 'accent',
 } as const satisfies Record<string, Tone>;
@@ -81,6 +82,7 @@ const useStyles = createThemedStyles(({ colours, hues, primaryGradient }) => ({
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
   primary: { backgroundColor: primaryGradient[0] },
   secondary: { backgroundColor: colours.border },
+  outlined: { borderColor: colours.border, borderWidth: 1 },
   danger: { backgroundColor: hues.danger.tint },
   text: { paddingHorizontal: SPACING.md },
 }));
