@@ -85,7 +85,7 @@ describe('a second dose soon after the first', () => {
   test('asks first, naming when and by whom', async () => {
     const { getStock } = await takeBothDoses();
 
-    expect(screen.getByText(/1 tablet today at 08:05, logged by Sam/)).toBeOnTheScreen();
+    expect(screen.getByText(/1 tablet, today at 08:05, logged by Sam/)).toBeOnTheScreen();
     expect(getStock()).toBe(9);
   });
 
@@ -128,7 +128,7 @@ describe('an as-needed medicine', () => {
     await user.paste(screen.getByLabelText('Amount'), '7,5');
     await press('Save dose');
 
-    expect(screen.getByText('7.5 ml today at 08:05, logged by Sam')).toBeOnTheScreen();
+    expect(screen.getByText('7.5 ml, today at 08:05, logged by Sam')).toBeOnTheScreen();
     expect(screen.getByText('1 of 3 in 24 hours')).toBeOnTheScreen();
     expect(screen.getByText('Next allowed today at 14:05')).toBeOnTheScreen();
   });

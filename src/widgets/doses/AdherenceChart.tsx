@@ -19,7 +19,7 @@ import { Text } from '../../shared/ui/Text';
 type AdherenceChartProps = { days: DayCounts[]; range: DateRange };
 
 const BAR_HEIGHT = 84;
-const BAR_TO_COLUMN_RATIO = 0.62;
+const BAR_TO_COLUMN_RATIO = 0.5;
 const MAX_LABEL_COUNT = 7;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
@@ -79,7 +79,7 @@ export const AdherenceChart = ({ days, range }: AdherenceChartProps): ReactEleme
           bars.map(({ percent }) => (percent === null ? t('noValue') : t('percent', { percent }))),
           'primary',
         )}
-      <View style={styles.plot}>
+      <View style={[styles.plot, { marginLeft: (columnWidth - barWidth) / 2 }]}>
         {width > 0 && (
           <BarChart
             stackData={bars.map(({ percent }) => ({
@@ -93,7 +93,7 @@ export const AdherenceChart = ({ days, range }: AdherenceChartProps): ReactEleme
             width={width}
             barWidth={barWidth}
             spacing={columnWidth - barWidth}
-            initialSpacing={(columnWidth - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             stackBorderRadius={Math.min(SPACING.md, barWidth / 3)}
             yAxisLabelWidth={0}

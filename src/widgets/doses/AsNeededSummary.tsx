@@ -13,14 +13,19 @@ import { useMemberName } from '../../features/members/useMemberName';
 import { useAppSelector } from '../../features/store/hooks';
 import { SPACING } from '../../shared/theme/tokens';
 import { Badge } from '../../shared/ui/Badge';
-import { Button } from '../../shared/ui/Button';
+import { Button, type ButtonVariant } from '../../shared/ui/Button';
 import { Text } from '../../shared/ui/Text';
 import { LogDoseSheet } from './LogDoseSheet';
 import { useDescribeTakenDose } from './useDescribeTakenDose';
 import { useFormatInstant } from './useFormatInstant';
 
+type AsNeededSummaryProps = { medicine: Medicine; buttonVariant: ButtonVariant };
+
 /** What to know before giving an as-needed medicine, and the button that logs it. */
-export const AsNeededSummary = ({ medicine }: { medicine: Medicine }): ReactElement => {
+export const AsNeededSummary = ({
+  medicine,
+  buttonVariant,
+}: AsNeededSummaryProps): ReactElement => {
   const { t } = useTranslation('doses');
   const describeTakenDose = useDescribeTakenDose();
   const formatInstant = useFormatInstant();
@@ -68,7 +73,7 @@ export const AsNeededSummary = ({ medicine }: { medicine: Medicine }): ReactElem
         <Button
           label={t('asNeeded.log')}
           aria-label={t('asNeeded.logLabel', { medicine: medicine.name, member })}
-          variant="secondary"
+          variant={buttonVariant}
           icon={Plus}
           isCompact
           onPress={() => setIsSheetOpen(true)}

@@ -46,7 +46,7 @@ export const DoseButtons = ({ dose, medicine, isDue }: DoseButtonsProps): ReactE
       <Button
         label={t('skip')}
         aria-label={t('skipLabel', subject)}
-        variant={isDue ? 'secondary' : 'text'}
+        variant={isDue ? 'secondary' : 'outlined'}
         isCompact
         onPress={() => dispatch(answerDose(dose.id, 'skipped'))}
         style={styles.button}
@@ -54,7 +54,7 @@ export const DoseButtons = ({ dose, medicine, isDue }: DoseButtonsProps): ReactE
       <Button
         label={t('take')}
         aria-label={t('takeLabel', subject)}
-        variant={isDue ? 'primary' : 'secondary'}
+        variant={isDue ? 'primary' : 'outlined'}
         icon={Check}
         isCompact
         onPress={takeDose}

@@ -33,7 +33,7 @@ export const MemberMedicines = memo(({ member }: { member: Member }): ReactEleme
           {isOfferedAsNeeded(medicine) && (
             <>
               <Divider />
-              <AsNeededSummary medicine={medicine} />
+              <AsNeededSummary medicine={medicine} buttonVariant="secondary" />
             </>
           )}
         </MedicineCard>

@@ -71,7 +71,7 @@ export const MedicineDetail = ({
         <DueDoses medicine={medicine} />
         {isOfferedAsNeeded(medicine) && (
           <Card>
-            <AsNeededSummary medicine={medicine} />
+            <AsNeededSummary medicine={medicine} buttonVariant="primary" />
           </Card>
         )}
         <StockCard

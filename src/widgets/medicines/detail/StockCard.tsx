@@ -11,6 +11,8 @@ import { formatAmount } from '../../../features/localisation/formatAmount';
 import type { Medicine } from '../../../features/medicines/medicineSchema';
 import { selectOpenPickup } from '../../../features/medicines/medicineSelectors';
 import { adjustStock } from '../../../features/medicines/medicineThunks';
+import { isAsNeeded } from '../../../features/medicines/schedule';
+import { isLowStock } from '../../../features/medicines/stock';
 import { useAppDispatch, useAppSelector } from '../../../features/store/hooks';
 import { SIZES, SPACING } from '../../../shared/theme/tokens';
 import { Badge } from '../../../shared/ui/Badge';
@@ -54,7 +56,9 @@ export const StockCard = ({ medicine, canEdit, onOpenPickup }: StockCardProps): 
     </>
   );
 
-  const supply = badge && (
+  const isLow = badge !== undefined && isLowStock(medicine);
+  // An as-needed medicine's badge would only repeat the figure, unless the stock is low.
+  const supply = badge && (isLow || !isAsNeeded(medicine)) && (
     <View style={[styles.row, styles.supply]}>
       <Badge {...badge} />
       <Text variant="secondary" tone="secondary">
@@ -98,7 +102,7 @@ export const StockCard = ({ medicine, canEdit, onOpenPickup }: StockCardProps): 
       {supply}
       <Button
         label={pickupText ?? t('pickup.schedule')}
-        variant={pickup || !badge ? 'secondary' : 'primary'}
+        variant={isLow && !pickup ? 'primary' : 'secondary'}
         icon={ShoppingBag}
         onPress={onOpenPickup}
       />

@@ -1,20 +1,27 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Sun from 'lucide-react-native/icons/sun';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
 import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useWeekStart } from '../../../features/settings/useWeekStart';
 import { Card } from '../../../shared/ui/Card';
-import { Chip } from '../../../shared/ui/Chip';
-import { ChipGroup } from '../../../shared/ui/ChipGroup';
 import { ControlledTextField } from '../../../shared/ui/ControlledTextField';
 import { Field } from '../../../shared/ui/Field';
+import { TilePicker } from '../../../shared/ui/TilePicker';
 import { WeekdayPicker } from '../../../shared/ui/WeekdayPicker';
 import { QuantityField } from '../QuantityField';
 import { TimesField } from './TimesField';
 import { useMedicineFormContext } from './useMedicineFormContext';
 
-const SCHEDULE_TYPES = ['daily', 'weekdays', 'interval', 'asNeeded'] as const;
+const SCHEDULE_TYPES = [
+  { value: 'daily', icon: Sun },
+  { value: 'weekdays', icon: CalendarDays },
+  { value: 'interval', icon: Repeat },
+  { value: 'asNeeded', icon: Thermometer },
+] as const;
 
 export const ScheduleCard = (): ReactElement => {
   const { t } = useTranslation('medicines');
@@ -25,19 +32,15 @@ export const ScheduleCard = (): ReactElement => {
   return (
     <Card>
       <Field label={t('editor.scheduleType')}>
-        <View role="radiogroup" aria-label={t('editor.scheduleType')}>
-          <ChipGroup>
-            {SCHEDULE_TYPES.map(type => (
-              <Chip
-                key={type}
-                role="radio"
-                label={t(`editor.scheduleTypes.${type}`)}
-                isSelected={type === typeField.value}
-                onPress={() => typeField.onChange(type)}
-              />
-            ))}
-          </ChipGroup>
-        </View>
+        <TilePicker
+          label={t('editor.scheduleType')}
+          options={SCHEDULE_TYPES.map(option => ({
+            ...option,
+            label: t(`editor.scheduleTypes.${option.value}`),
+          }))}
+          value={typeField.value}
+          onChange={typeField.onChange}
+        />
       </Field>
       {typeField.value === 'weekdays' && (
         <Controller
