@@ -28,7 +28,7 @@
   border-radius: 58px;
   box-shadow: 0 0 0 2px #4a4766, 0 24px 60px #1d1a4950;
   height: 844px;
-  scale: var(--scale);
+  transform: scale(var(--scale));
   transform-origin: 0 0;
   width: 390px;
   position: absolute;
