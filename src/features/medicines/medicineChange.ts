@@ -7,6 +7,11 @@ import { updateLowStockFlag } from './stock';
 /** A rule returns the same object for a medicine or dose that it left unchanged. */
 export type MedicineUpdate = { before?: MedicineWithDoses; after: MedicineWithDoses };
 
+const isChanged = ({ before, after }: MedicineUpdate): boolean =>
+  after.medicine !== before?.medicine ||
+  after.doses.length !== before.doses.length ||
+  after.doses.some((dose, index) => dose !== before.doses[index]);
+
 /** Lists the records that `updates` changed, and evaluates low stock for each changed medicine. */
 export const createMedicineChange = (updates: MedicineUpdate[], nowMs: number): MedicineChange => {
   const change: MedicineChange = {
@@ -15,7 +20,7 @@ export const createMedicineChange = (updates: MedicineUpdate[], nowMs: number): 
     removedDoses: [],
     lowStockAlerts: [],
   };
-  for (const { before, after } of updates) {
+  for (const { before, after } of updates.filter(isChanged)) {
     const previousDoses = new Set(before?.doses);
     const remainingIds = new Set(after.doses.map(({ id }) => id));
     change.savedDoses = change.savedDoses.concat(

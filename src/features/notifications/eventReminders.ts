@@ -52,6 +52,10 @@ const selectRemindingOccurrences = createAppSelector(
   },
 );
 
+const canRemindBy = ({ start, reminderOffsets }: Occurrence, date: LocalDate): boolean =>
+  getDatePart(start) <=
+  addDaysToDate(date, Math.ceil(Math.max(0, ...reminderOffsets) / minutesInDay));
+
 /** Lists at least the reminders that fire up to `lastDate`, and those of yesterday's occurrences. */
 export const listEventReminders = (
   state: RootState,
@@ -62,7 +66,7 @@ export const listEventReminders = (
   const from = addDaysToDate(now.date, -1);
   const to = addDaysToDate(lastDate, MAX_REMINDER_OFFSET_MINUTES / minutesInDay);
   return selectRemindingOccurrences(state, from, to)
-    .filter(({ status }) => status === 'scheduled')
+    .filter(occurrence => occurrence.status === 'scheduled' && canRemindBy(occurrence, lastDate))
     .flatMap(occurrence =>
       occurrence.reminderOffsets.map(offset => ({
         localId: `${getEventReminderIdPrefix(occurrence)}${offset}`,
