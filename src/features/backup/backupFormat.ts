@@ -23,7 +23,8 @@ export const RECORD_SCHEMAS = {
   events: eventSchema,
   eventExceptions: eventExceptionSchema,
   reminderTemplates: reminderTemplateSchema,
-  doseLogs: doseLogSchema,
+  // Ten years hold about 44,000.
+  doseLogs: z.compile(doseLogSchema),
 };
 
 export type ListName = keyof typeof RECORD_SCHEMAS;

@@ -9,7 +9,8 @@ import { doseMonthLoaded, doseMonthRecovered } from './doseActions';
 import { listScheduledDoses } from './doseGeneration';
 import { type DoseLog, doseLogSchema } from './doseLogSchema';
 
-const doseMonthSchema = z.array(doseLogSchema);
+/** Compiled, because a streak or an export validates every month. */
+const doseMonthSchema = z.compile(z.array(doseLogSchema));
 
 /**
  * Returns the pending doses that a lost month held, so that their reminders continue. Earlier
