@@ -27,6 +27,12 @@ export class PreviewStorage extends FakeStorage {
     return new PreviewStorage(database, Object.fromEntries(entries));
   }
 
+  /** Answers in a later task, as the phone does, so that the screen updates between dose months. */
+  override async getItem(key: string): Promise<string | null> {
+    await new Promise(resolve => setTimeout(resolve));
+    return super.getItem(key);
+  }
+
   override async setMany(entries: Record<string, string>): Promise<void> {
     await super.setMany(entries);
     await this.persistKeys(Object.keys(entries));
