@@ -46,7 +46,7 @@ export const sumCounts = (days: DayCounts[], { from, to }: DateRange): DoseCount
   return counts;
 };
 
-export const countLoggedDoses = ({ taken, skipped, missed }: DoseCounts): number =>
+const countLoggedDoses = ({ taken, skipped, missed }: DoseCounts): number =>
   taken + skipped + missed;
 
 /** Returns null when no dose is logged. */

@@ -17,7 +17,7 @@ import { selectRecentDosesByMedicineId } from './doseSelectors';
 /** In the order that Today lists them. */
 const DOSE_GROUPS = ['due', 'missedButOpen', 'later', 'completed'] as const;
 
-export type DoseGroup = (typeof DOSE_GROUPS)[number];
+type DoseGroup = (typeof DOSE_GROUPS)[number];
 
 export type DoseProgress = {
   totalCount: number;

@@ -17,7 +17,7 @@ export const formatMedicineName = ({ name, strength }: Medicine): string =>
   strength ? `${name} ${strength}` : name;
 
 /** Returns "Every day", "Every Mon, Thu", "Every 3 days" or "As needed". */
-export const describeDays = (schedule: Schedule): string => {
+const describeDays = (schedule: Schedule): string => {
   if (schedule.type === 'interval') {
     return t('schedule.interval', { count: schedule.intervalDays });
   }

@@ -4,13 +4,7 @@ import type { Medicine } from './medicineSchema';
 import { isAsNeeded, isCourseFinished } from './schedule';
 
 /** In the order that a member's medicines are listed. */
-export const MEDICINE_PHASES = [
-  'active',
-  'upcoming',
-  'paused',
-  'finished',
-  'discontinued',
-] as const;
+const MEDICINE_PHASES = ['active', 'upcoming', 'paused', 'finished', 'discontinued'] as const;
 
 export type MedicinePhase = (typeof MEDICINE_PHASES)[number];
 

@@ -12,7 +12,7 @@ import type { CalendarEvent } from '../events/eventSchema';
 import type { Medicine } from './medicineSchema';
 import { getSupply } from './stock';
 
-export type PickupProposal = { pharmacy: string; start: LocalDateTime; quantity: number | null };
+type PickupProposal = { pharmacy: string; start: LocalDateTime; quantity: number | null };
 
 const DAYS_BEFORE_DEPLETION = 2;
 const PICKUP_TIME = '17:00';

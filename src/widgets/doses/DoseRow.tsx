@@ -17,6 +17,7 @@ import { useDelayedValue } from '../../shared/lib/useDelayedValue';
 import { getDatePart, getTimePart } from '../../shared/time/localDateTime';
 import { useFormatTime } from '../../shared/time/useFormatTime';
 import { AgendaRow } from '../../shared/ui/AgendaRow';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 import { MedicineTile } from '../medicines/MedicineTile';
 import { AnswerFeedback } from './AnswerFeedback';
 import { DoseButtons } from './DoseButtons';
@@ -47,6 +48,7 @@ const MedicineDoseRow = ({
   const { t } = useTranslation('doses');
   const navigation = useNavigation();
   const formatTime = useFormatTime();
+  const isLargeText = useIsLargeText();
   const status = useDoseStatus(dose);
   const memberName = useMemberName(medicine.memberId);
   const today = useAppSelector(selectToday);
@@ -69,7 +71,9 @@ const MedicineDoseRow = ({
 
   const otherDay =
     shouldNameDay && date !== today && t('otherDay', { day: formatDay(date, today, 'inline') });
-  const isTall = isOpen || hadButtons;
+  // A row that has just been answered keeps its content, and so its height.
+  const looksOpen = isOpen || hadButtons;
+  const tile = !isLargeText && <MedicineTile medicine={medicine} />;
 
   return (
     <AgendaRow
@@ -81,11 +85,9 @@ const MedicineDoseRow = ({
         memberName,
         dose.state !== 'pending' && otherDay,
         dose.isAsNeeded && t('asNeeded.tag'),
-        isTall && getShortNote(medicine),
+        looksOpen && getShortNote(medicine),
       )}
-      trailing={
-        isTall ? <MedicineTile medicine={medicine} /> : <DoseStateIcon state={dose.state} />
-      }
+      trailing={looksOpen ? tile : <DoseStateIcon state={dose.state} />}
       footer={renderFooter()}
       onPress={
         isPressable

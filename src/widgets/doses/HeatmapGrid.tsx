@@ -10,7 +10,7 @@ import { formatDate } from '../../shared/time/format';
 import { DAYS_PER_WEEK, getMonth, type LocalDate } from '../../shared/time/localDate';
 import { Text } from '../../shared/ui/Text';
 
-export type HeatmapCell = { date: LocalDate; level: HeatmapLevel };
+type HeatmapCell = { date: LocalDate; level: HeatmapLevel };
 
 type HeatmapGridProps = {
   /** Consecutive days from the first day of a week. Each week is a column. */

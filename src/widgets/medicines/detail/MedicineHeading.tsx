@@ -15,6 +15,7 @@ import { SPACING } from '../../../shared/theme/tokens';
 import { useFormatTime } from '../../../shared/time/useFormatTime';
 import { Banner } from '../../../shared/ui/Banner';
 import { Text } from '../../../shared/ui/Text';
+import { useIsLargeText } from '../../../shared/ui/useIsLargeText';
 import { MedicineTile } from '../MedicineTile';
 
 type MedicineHeadingProps = {
@@ -22,6 +23,10 @@ type MedicineHeadingProps = {
   /** Absent when the active member may not resume it. */
   onResume?: () => void;
 };
+
+/** A longer name is set smaller, so that it leaves room for the doses below. */
+const MAX_TITLE_LENGTH = 24;
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 const PHASE_BANNERS = {
   paused: { icon: Pause, hue: 'indigo' },
@@ -35,14 +40,19 @@ export const MedicineHeading = ({ medicine, onResume }: MedicineHeadingProps): R
   const memberName = useMemberName(medicine.memberId);
   const phase = getMedicinePhase(medicine, useAppSelector(selectToday));
   const schedule = describeSchedule(medicine, useFormatTime());
+  const isLargeText = useIsLargeText();
   const resumeAction = onResume && { label: t('actions.resume.label'), onPress: onResume };
 
   return (
     <>
       <View style={styles.row}>
-        <MedicineTile medicine={medicine} size={64} />
+        {!isLargeText && <MedicineTile medicine={medicine} size={64} />}
         <View style={styles.texts}>
-          <Text variant="title" isHeader>
+          <Text
+            variant={medicine.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            isHeader
+          >
             {medicine.name}
           </Text>
           <Text tone="secondary">{joinDetails(memberName, medicine.strength)}</Text>
