@@ -111,6 +111,21 @@ describe('a failure', () => {
     expect([result.isOk, phone.state.reminderStatus.hasFailure]).toEqual([true, true]);
   });
 
+  test('to save the list is retried, so that old times do not pass for deliveries', async () => {
+    const phone = await openPhoneWithMedicine();
+    phone.services.clock.timeZone = 'America/Los_Angeles';
+    phone.services.storage.shouldRejectWrites = true;
+    await phone.open();
+    phone.services.storage.shouldRejectWrites = false;
+    await phone.open();
+    phone.notifier.pending = [];
+    phone.terminate();
+
+    await openAppAt(phone, '2027-03-01T07:00');
+
+    expect(listPendingTimes(phone, MORNING_DOSE_ID)).toEqual(['2027-03-01T08:00']);
+  });
+
   test('to save the generated doses leaves their reminders displayed', async () => {
     const phone = await openPhoneWithMedicine();
     phone.services.storage.shouldRejectWrites = true;

@@ -21,15 +21,20 @@ import { notificationsReconciled } from './scheduledNotificationsSlice';
 const shouldRecreateTriggers = (previous: ReminderStatusState, status: ReminderStatus): boolean =>
   previous.hasFailure || !hasSameJson(previous.system, status);
 
+/** Resolves to false if the write fails. The list describes the system, so it is not rolled back. */
 const saveStoredList =
-  (notifications: ScheduledNotification[]): AppThunk<Promise<void>> =>
+  (notifications: ScheduledNotification[]): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { storage }) => {
     const previous = getState();
-    if (!hasSameJson(previous.scheduledNotifications, notifications)) {
-      dispatch(notificationsReconciled(notifications));
-      // No rollback: the list describes what the system now holds, whether or not it is saved.
-      await storage.setMany(serialiseChanges(previous, getState())).catch(() => undefined);
+    const hasChanged = !hasSameJson(previous.scheduledNotifications, notifications);
+    if (!hasChanged && previous.reminderStatus.isListSaved) {
+      return true;
     }
+    dispatch(notificationsReconciled(notifications));
+    return storage.setMany(serialiseChanges(previous, getState())).then(
+      () => true,
+      () => false,
+    );
   };
 
 const applyPlan =
@@ -54,8 +59,8 @@ const applyPlan =
     const hasPermission = status.permission === 'granted';
     await removeStaleNotifications(state, displayed, notifier);
     const { notifications, hasFailure } = await applyDiff(diff, { now, hasPermission }, services);
-    await dispatch(saveStoredList(mergeIntoStoredList(state, notifications)));
-    return { system: status, hasFailure };
+    const isListSaved = await dispatch(saveStoredList(mergeIntoStoredList(state, notifications)));
+    return { system: status, hasFailure, isListSaved };
   };
 
 /**

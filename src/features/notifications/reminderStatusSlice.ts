@@ -7,9 +7,11 @@ export type ReminderStatusState = {
   system: ReminderStatus | null;
   /** The system rejected a call during the latest reconciliation. */
   hasFailure: boolean;
+  /** False while storage holds an outdated list, so that each reconciliation writes it again. */
+  isListSaved: boolean;
 };
 
-const initialState: ReminderStatusState = { system: null, hasFailure: false };
+const initialState: ReminderStatusState = { system: null, hasFailure: false, isListSaved: true };
 
 export const reminderStatusSlice = createSlice({
   name: 'reminderStatus',
