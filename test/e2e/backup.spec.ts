@@ -10,7 +10,7 @@ test('a backup moves a family and its reminders to a fresh install', async ({ ap
   const downloadPromise = page.waitForEvent('download');
   await app.press('Export a backup');
   const text = await readFile(await (await downloadPromise).path(), 'utf8');
-  await expect(page.getByText('Today at 09:41')).toBeVisible();
+  await expect(page.getByText('Made today at 09:41')).toBeVisible();
 
   await app.open({ dataset: 'fresh', reminderStatus: { permission: 'undetermined' } });
   await pickFile(page, 'Restore from a backup', text);

@@ -11,6 +11,8 @@ import {
 } from '../../../test/fixtures/records';
 import { openTestPhone, TestPhone } from '../../../test/fixtures/TestPhone';
 import { recreateMembers } from '../members/recreateMembers';
+import { collectionsReplaced } from '../persistence/collections';
+import { MAX_BACKUP_BYTES } from './backupFormat';
 import { exportBackup } from './exportBackup';
 import { parseBackup } from './parseBackup';
 
@@ -99,6 +101,17 @@ test('shares nothing when an older month cannot be read', async () => {
   const result = await phone.run(exportBackup());
 
   expect(result).toEqual({ isOk: false, failure: 'storageUnreadable' });
+  expect(phone.services.backupFiles.sharedFiles).toEqual([]);
+});
+
+test('refuses to share a file that would be too large to import', async () => {
+  const phone = await openTestPhone();
+  const notes = 'x'.repeat(MAX_BACKUP_BYTES);
+  phone.store.dispatch(collectionsReplaced({ events: [buildEvent({ notes })] }));
+
+  const result = await phone.run(exportBackup());
+
+  expect(result).toEqual({ isOk: true, value: 'tooLarge' });
   expect(phone.services.backupFiles.sharedFiles).toEqual([]);
 });
 

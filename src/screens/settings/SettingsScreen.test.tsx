@@ -70,7 +70,7 @@ test('shows when the last backup was made', async () => {
 
   await press('Export a backup');
 
-  expect(screen.getByText('Today at 07:00')).toBeOnTheScreen();
+  expect(screen.getByText('Made today at 07:00')).toBeOnTheScreen();
 });
 
 test('names the cause below “Backup file unreadable”', async () => {

@@ -26,7 +26,9 @@ export const BackupContents = ({ backup }: BackupContentsProps): ReactElement =>
         {backup.members.map(({ id, name, colour }) => (
           <View key={id} style={styles.member}>
             <Avatar name={name} colour={colour} size={28} />
-            <Text variant="label">{name}</Text>
+            <Text variant="label" style={styles.name}>
+              {name}
+            </Text>
           </View>
         ))}
       </View>
@@ -59,5 +61,6 @@ const useStyles = createThemedStyles(({ colours }) => ({
     rowGap: SPACING.sm,
   },
   member: { alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%' },
+  name: { minWidth: 0 },
   total: { flexGrow: 1 },
 }));

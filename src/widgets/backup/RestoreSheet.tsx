@@ -2,29 +2,39 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
+import type { RootState } from '../../app/store';
 import type { Backup } from '../../features/backup/backupFormat';
 import { restoreBackup } from '../../features/backup/restoreBackup';
-import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { IconTile } from '../../shared/ui/IconTile';
 import { Sheet } from '../../shared/ui/Sheet';
 import { Text } from '../../shared/ui/Text';
+import { useFormatInstant } from '../doses/useFormatInstant';
 import { BackupContents } from './BackupContents';
 
 type RestoreSheetProps = { backup: Backup | undefined; onClose: () => void };
+
+const selectRecordCounts = ({ members, medicines, events }: RootState) => ({
+  memberCount: members.length,
+  medicineCount: medicines.length,
+  eventCount: events.length,
+});
 
 /** Shows what `backup` holds and what it replaces, and restores it after confirmation. */
 export const RestoreSheet = ({ backup, onClose }: RestoreSheetProps): ReactElement => {
   const { t } = useTranslation(['backup', 'common']);
   const dispatch = useAppDispatch();
   const formatInstant = useFormatInstant();
-  const memberCount = useAppSelector(state => state.members.length);
-  const medicineCount = useAppSelector(state => state.medicines.length);
-  const eventCount = useAppSelector(state => state.events.length);
   const [isRestoring, setIsRestoring] = useState(false);
+  // During the write the store already holds the backup, so the earlier counts are kept.
+  const { memberCount, medicineCount, eventCount } = useAppSelector(
+    selectRecordCounts,
+    (previous, next) => isRestoring || shallowEqual(previous, next),
+  );
   const hasData = memberCount + medicineCount + eventCount > 0;
 
   const restore = async (confirmedBackup: Backup): Promise<void> => {
@@ -41,7 +51,9 @@ export const RestoreSheet = ({ backup, onClose }: RestoreSheetProps): ReactEleme
       isOpen={backup !== undefined}
       onClose={onClose}
       title={t('restore.title')}
-      subtitle={backup && t('restore.madeAt', formatInstant(backup.exportedAt))}
+      subtitle={
+        backup && t('restore.madeAt', { when: formatInstant(Date.parse(backup.exportedAt)) })
+      }
       leading={<IconTile icon={ArchiveRestore} hue="indigo" />}
       footer={
         <>

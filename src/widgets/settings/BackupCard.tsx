@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { exportBackup } from '../../features/backup/exportBackup';
-import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { SPACING } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/Button';
@@ -14,6 +13,7 @@ import { IconTile } from '../../shared/ui/IconTile';
 import { Row } from '../../shared/ui/Row';
 import { Text } from '../../shared/ui/Text';
 import { RestoreBackupButton } from '../backup/RestoreBackupButton';
+import { useFormatInstant } from '../doses/useFormatInstant';
 
 export const BackupCard = (): ReactElement => {
   const { t } = useTranslation('settings', { keyPrefix: 'backup' });
@@ -34,7 +34,9 @@ export const BackupCard = (): ReactElement => {
       <Row
         leading={<IconTile icon={Archive} hue={lastBackupAt ? 'indigo' : 'warning'} />}
         label={t('last')}
-        value={lastBackupAt ? t('madeAt', formatInstant(lastBackupAt, 'standalone')) : t('never')}
+        value={
+          lastBackupAt ? t('madeAt', { when: formatInstant(Date.parse(lastBackupAt)) }) : t('never')
+        }
       />
       <Text variant="secondary" tone="secondary">
         {t('note')}

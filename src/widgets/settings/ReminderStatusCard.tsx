@@ -6,7 +6,6 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import {
   selectIsBatteryRestricted,
   selectReminderCoverage,
@@ -21,6 +20,7 @@ import { Card } from '../../shared/ui/Card';
 import { Icon } from '../../shared/ui/Icon';
 import { IconTile } from '../../shared/ui/IconTile';
 import { Row } from '../../shared/ui/Row';
+import { useFormatInstant } from '../doses/useFormatInstant';
 import { ReminderProblemBanner } from '../reminders/ReminderProblemBanner';
 
 type ReminderStatusCardProps = { isReadOnly: boolean };
@@ -37,7 +37,9 @@ const CoverageRow = ({ hasProblem }: { hasProblem: boolean }): ReactElement => {
       label={t(hasProblem ? 'upcoming' : 'on')}
       description={
         coverage
-          ? t(coverage.hasMore ? 'setUntil' : 'allSet', formatInstant(coverage.lastFireAt))
+          ? t(coverage.hasMore ? 'setUntil' : 'allSet', {
+              when: formatInstant(Date.parse(coverage.lastFireAt)),
+            })
           : t('noneSet')
       }
     />
