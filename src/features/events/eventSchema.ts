@@ -21,7 +21,7 @@ export const MAX_LOCATION_LENGTH = 120;
 
 export const eventCategorySchema = z.enum(EVENT_CATEGORIES);
 
-export const reminderOffsetSchema = createWholeNumberSchema(0, MAX_REMINDER_OFFSET_MINUTES);
+const reminderOffsetSchema = createWholeNumberSchema(0, MAX_REMINDER_OFFSET_MINUTES);
 
 export const reminderOffsetsSchema = z
   .array(reminderOffsetSchema)

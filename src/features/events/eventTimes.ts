@@ -18,7 +18,7 @@ import { moveRecurrence } from './recurrencePresets';
 
 export type EventSchedule = Pick<EventInput, 'allDay' | 'end' | 'recurrence' | 'start'>;
 
-export type TimesOfDay = { startTime: LocalTime; endTime: LocalTime };
+type TimesOfDay = { startTime: LocalTime; endTime: LocalTime };
 
 const DEFAULT_DURATION_MINUTES = 60;
 const DEFAULT_TIMES: TimesOfDay = { startTime: '09:00', endTime: '10:00' };

@@ -17,7 +17,7 @@ export type OverlapQuery = Pick<EventInput, 'end' | 'memberIds' | 'recurrence' |
   target?: EditTarget;
 };
 
-export type Overlap = {
+type Overlap = {
   occurrence: Occurrence;
   memberId: string;
   /** The date on which the checked event starts. */

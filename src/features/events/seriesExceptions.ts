@@ -11,7 +11,7 @@ import { countOccurrencesBefore, getOccurrenceDate } from './recurrence';
 import { getFirstDate, omitChangedFields } from './seriesEdits';
 
 /** An event before and after an edit. `editedDate` is the occurrence that the user opened. */
-export type SeriesEdit = { before: CalendarEvent; after: CalendarEvent; editedDate: LocalDate };
+type SeriesEdit = { before: CalendarEvent; after: CalendarEvent; editedDate: LocalDate };
 
 const MAX_DAYS_PER_MONTH = 31;
 

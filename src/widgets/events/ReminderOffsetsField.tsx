@@ -10,7 +10,6 @@ import { SPACING } from '../../shared/theme/tokens';
 import { Chip } from '../../shared/ui/Chip';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
 import { Text } from '../../shared/ui/Text';
-import { formatReminderOffsets } from './formatReminderOffsets';
 import { ReminderOffsetSheet } from './ReminderOffsetSheet';
 
 type ReminderOffsetsFieldProps = {
@@ -23,7 +22,6 @@ type ReminderOffsetsFieldProps = {
   maxOffsetMinutes?: number;
   /** The last reminder can then be changed, but not removed. */
   isRequired?: boolean;
-  isReadOnly?: boolean;
   hint?: string;
 };
 
@@ -34,7 +32,6 @@ export const ReminderOffsetsField = ({
   onChange,
   maxOffsetMinutes = MAX_REMINDER_OFFSET_MINUTES,
   isRequired = false,
-  isReadOnly = false,
   hint,
 }: ReminderOffsetsFieldProps): ReactElement => {
   const { t } = useTranslation('events');
@@ -48,33 +45,29 @@ export const ReminderOffsetsField = ({
           {label}
         </Text>
       )}
-      {isReadOnly ? (
-        <Text variant="rowTitle">{formatReminderOffsets(offsets)}</Text>
-      ) : (
-        <ChipGroup>
-          {offsets.map(offset => (
-            <Chip
-              key={offset}
-              label={formatReminderOffset(offset)}
-              isRemovable={canRemove}
-              onPress={() =>
-                canRemove
-                  ? onChange(offsets.filter(other => other !== offset))
-                  : setSheetMode('change')
-              }
-            />
-          ))}
-          {offsets.length < MAX_REMINDER_COUNT && (
-            <Chip
-              variant="accent"
-              icon={Plus}
-              label={t('reminders.add')}
-              aria-label={t('reminders.addTo', { label })}
-              onPress={() => setSheetMode('add')}
-            />
-          )}
-        </ChipGroup>
-      )}
+      <ChipGroup>
+        {offsets.map(offset => (
+          <Chip
+            key={offset}
+            label={formatReminderOffset(offset)}
+            isRemovable={canRemove}
+            onPress={() =>
+              canRemove
+                ? onChange(offsets.filter(other => other !== offset))
+                : setSheetMode('change')
+            }
+          />
+        ))}
+        {offsets.length < MAX_REMINDER_COUNT && (
+          <Chip
+            variant="accent"
+            icon={Plus}
+            label={t('reminders.add')}
+            aria-label={t('reminders.addTo', { label })}
+            onPress={() => setSheetMode('add')}
+          />
+        )}
+      </ChipGroup>
       {Boolean(hint) && (
         <Text variant="secondary" tone="secondary">
           {hint}

@@ -35,6 +35,6 @@ test.each([
 
 test('previews an older series from today', () => {
   expect(formatNextDates(buildRecurrence(), '2026-01-06', TODAY)).toBe(
-    'Next: Tue 2 Mar, Tue 9 Mar, Tue 16 Mar and more',
+    'Next: Tue 2 Mar, Tue 9 Mar, Tue 16 Mar, …',
   );
 });
