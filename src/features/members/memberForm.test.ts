@@ -27,9 +27,9 @@ test.each(['2028', '16', '2016.5', '1/2/2016', 'six'])(
 );
 
 test('a new member gets an unused colour', () => {
-  expect(suggestColour([HUE_FILLS.red, HUE_FILLS.orange])).toBe(HUE_FILLS.gold);
+  expect(suggestColour([HUE_FILLS.blue, HUE_FILLS.teal])).toBe(HUE_FILLS.orange);
 });
 
 test('a new member gets the least used colour once all are used', () => {
-  expect(suggestColour([...Object.values(HUE_FILLS), HUE_FILLS.red])).toBe(HUE_FILLS.orange);
+  expect(suggestColour([...Object.values(HUE_FILLS), HUE_FILLS.blue])).toBe(HUE_FILLS.teal);
 });

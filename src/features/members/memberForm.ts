@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getHue, HUE_FILLS, HUES } from '../../shared/theme/memberColours';
+import { getHue, type Hue, HUE_FILLS } from '../../shared/theme/memberColours';
 import type { LocalDate } from '../../shared/time/localDate';
 import {
   createBirthYearSchema,
@@ -10,6 +10,18 @@ import {
 } from './memberSchema';
 
 export type MemberFormValues = Omit<MemberInput, 'birthYear'> & { birthYear: string };
+
+/** Neighbours contrast with each other. Red is last, because it also means a missed dose. */
+const SUGGESTED_HUES: Hue[] = [
+  'blue',
+  'teal',
+  'orange',
+  'magenta',
+  'green',
+  'indigo',
+  'gold',
+  'red',
+];
 
 const yearTextSchema = z
   .string()
@@ -23,9 +35,11 @@ export const createMemberFormSchema = (
 
 /** Returns an unused colour or, once all are used, the least used one. */
 const suggestColour = (members: Member[]): string => {
-  const countUses = (hue: string): number =>
+  const countUses = (hue: Hue): number =>
     members.filter(({ colour }) => getHue(colour) === hue).length;
-  return HUE_FILLS[HUES.reduce((best, hue) => (countUses(hue) < countUses(best) ? hue : best))];
+  return HUE_FILLS[
+    SUGGESTED_HUES.reduce((best, hue) => (countUses(hue) < countUses(best) ? hue : best))
+  ];
 };
 
 /** A new member starts as a child, the role that has fewer permissions. */

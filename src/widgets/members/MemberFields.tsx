@@ -1,3 +1,4 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { Card } from '../../shared/ui/Card';
 import { ColourPicker } from '../../shared/ui/ColourPicker';
 import { ControlledTextField } from '../../shared/ui/ControlledTextField';
 import { Field } from '../../shared/ui/Field';
+import { Icon } from '../../shared/ui/Icon';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 
 type MemberFieldsProps = {
@@ -35,6 +37,11 @@ export const MemberFields = ({
       <Card>
         <View style={styles.preview}>
           <Avatar name={name} colour={colour.value} size={72} />
+          {name.trim() === '' && (
+            <View style={styles.placeholder}>
+              <Icon icon={UserRound} tone="onFill" size={32} />
+            </View>
+          )}
         </View>
         <ControlledTextField
           control={control}
@@ -72,5 +79,6 @@ export const MemberFields = ({
 };
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', marginBottom: -SPACING.sm },
+  preview: { alignItems: 'center', justifyContent: 'center', marginBottom: -SPACING.sm },
+  placeholder: { position: 'absolute' },
 });

@@ -69,11 +69,7 @@ export const RecoveryCodeForm = ({
         {isLocked ? (
           <LockoutNotice remainingSeconds={lockoutSeconds} />
         ) : (
-          <Button
-            label={t('recovery.continue')}
-            isLoading={formState.isSubmitting}
-            onPress={submit}
-          />
+          <Button label={t('continue')} isLoading={formState.isSubmitting} onPress={submit} />
         )}
       </PinHeading>
       {!isLastParent && (

@@ -9,6 +9,7 @@ import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
+import { SwitchRow } from '../../shared/ui/SwitchRow';
 import { Text } from '../../shared/ui/Text';
 import { PinHeading } from './PinHeading';
 
@@ -17,6 +18,8 @@ type RecoveryCodeNoticeProps = { code: string; onConfirm: () => Promise<void> | 
 export const RecoveryCodeNotice = ({ code, onConfirm }: RecoveryCodeNoticeProps): ReactElement => {
   const { t } = useTranslation('pins');
   const styles = useStyles();
+  // The button appears where the digit pad was, so a stray tap must not dismiss the code unseen.
+  const [isWritten, setIsWritten] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
 
   const confirm = async (): Promise<void> => {
@@ -40,7 +43,13 @@ export const RecoveryCodeNotice = ({ code, onConfirm }: RecoveryCodeNoticeProps)
         </View>
         <Banner icon={PenLine} title={t('code.warningTitle')} message={t('code.warning')} />
       </PinHeading>
-      <Button label={t('code.done')} isLoading={isSaving} onPress={confirm} />
+      <SwitchRow label={t('code.written')} isOn={isWritten} onChange={setIsWritten} />
+      <Button
+        label={t('continue')}
+        isDisabled={!isWritten}
+        isLoading={isSaving}
+        onPress={confirm}
+      />
     </>
   );
 };
