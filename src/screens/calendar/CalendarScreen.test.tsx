@@ -57,6 +57,17 @@ describe('moving around', () => {
     expect(screen.getByText('August 2028')).toBeOnTheScreen();
   });
 
+  test('a month chosen in Week view is kept when its first week starts earlier', async () => {
+    const { press, settle } = await renderApp({ settings: { calendarView: 'week' } });
+    await press(/go to another month$/);
+    await press('April 2027', 'radio');
+    await settle(() => jest.advanceTimersByTime(500));
+
+    await press('Month', 'radio');
+
+    expect(getTitle()).toHaveTextContent('April 2027');
+  });
+
   test('Today returns to today', async () => {
     const { press, settle } = await renderApp({ settings: DAY_VIEW });
     await showNextPeriod(settle);

@@ -22,19 +22,22 @@ import { MemberSwitcher } from '../../widgets/members/MemberSwitcher';
 /** For a new event on another day. For today, the editor chooses a time that is still ahead. */
 const DEFAULT_START_TIME = '09:00';
 
+/** One element for every render, so that a page turn skips the switcher and its overlays. */
+const MEMBER_SWITCHER = <MemberSwitcher />;
+
 export const CalendarScreen = (): ReactElement => {
   const { t } = useTranslation('calendar');
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const canAddEvents = useAppSelector(selectCanManageFamily);
-  const { period, focusedDate, showView, showPeriod, showDay } = useCalendarPeriod();
+  const { period, focusedDate, showView, showPeriod, showDate, showDay } = useCalendarPeriod();
   const [todayPressCount, setTodayPressCount] = useState(0);
 
   const showToday = useCallback(() => {
-    showPeriod({ view: 'day', from: today, to: today });
+    showDate(today);
     setTodayPressCount(count => count + 1);
-  }, [showPeriod, today]);
+  }, [showDate, today]);
 
   const addEventAt = useCallback(
     (start?: LocalDateTime) => navigation.navigate('EventEditor', { mode: 'create', start }),
@@ -56,8 +59,10 @@ export const CalendarScreen = (): ReactElement => {
     <Screen>
       <View style={styles.header}>
         <TabHeader
-          title={<PeriodTitle period={period} onPeriodChange={showPeriod} />}
-          right={<MemberSwitcher />}
+          title={
+            <PeriodTitle period={period} onPeriodChange={showPeriod} onDateChange={showDate} />
+          }
+          right={MEMBER_SWITCHER}
         />
         <ViewControls view={period.view} onViewChange={showView} onTodayPress={showToday} />
         <FilterChips />

@@ -3,35 +3,45 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { getPeriod, type Period, shiftPeriod } from '../../features/calendar/periods';
+import { type Period, shiftPeriod } from '../../features/calendar/periods';
 import { formatPeriodTitle } from '../../features/calendar/periodTitle';
 import { selectToday } from '../../features/clock/clockSlice';
-import { useWeekStart } from '../../features/settings/useWeekStart';
 import { useAppSelector } from '../../features/store/hooks';
 import { SIZES, SPACING } from '../../shared/theme/tokens';
-import { getMonth, getMonthRange, type LocalMonth } from '../../shared/time/localDate';
+import {
+  getMonth,
+  getMonthRange,
+  type LocalDate,
+  type LocalMonth,
+} from '../../shared/time/localDate';
 import { Icon } from '../../shared/ui/Icon';
 import { ScalePressable } from '../../shared/ui/ScalePressable';
 import { Text } from '../../shared/ui/Text';
 import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 import { MonthSheet } from './MonthSheet';
 
-type PeriodTitleProps = { period: Period; onPeriodChange: (period: Period) => void };
+type PeriodTitleProps = {
+  period: Period;
+  onPeriodChange: (period: Period) => void;
+  onDateChange: (date: LocalDate) => void;
+};
 
 const NARROW_SCREEN_WIDTH = 360;
 
 /** Opens the month chooser. Its accessibility actions are the equivalent of the swipes. */
-export const PeriodTitle = ({ period, onPeriodChange }: PeriodTitleProps): ReactElement => {
+export const PeriodTitle = ({
+  period,
+  onPeriodChange,
+  onDateChange,
+}: PeriodTitleProps): ReactElement => {
   const { t } = useTranslation('calendar');
   const today = useAppSelector(selectToday);
-  const weekStart = useWeekStart();
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = formatPeriodTitle(period, today);
 
   const showMonth = (month: LocalMonth): void => {
-    const date = month === getMonth(today) ? today : getMonthRange(month).from;
-    onPeriodChange(getPeriod(period.view, date, weekStart));
+    onDateChange(month === getMonth(today) ? today : getMonthRange(month).from);
     setIsSheetOpen(false);
   };
 

@@ -18,6 +18,9 @@ type CalendarPeriod = {
   focusedDate: LocalDate;
   showView: (view: CalendarView) => void;
   showPeriod: (period: Period) => void;
+  /** Keeps the view. */
+  showDate: (date: LocalDate) => void;
+  /** Switches to Day view. */
   showDay: (date: LocalDate) => void;
 };
 
@@ -42,13 +45,17 @@ export const useCalendarPeriod = (): CalendarPeriod => {
     (nextPeriod: Period) => setPinnedDate(includesDate(nextPeriod, today) ? null : nextPeriod.from),
     [today],
   );
+  const showDate = useCallback(
+    (date: LocalDate) => setPinnedDate(date === today ? null : date),
+    [today],
+  );
   const showDay = useCallback(
     (date: LocalDate) => {
-      showPeriod({ view: 'day', from: date, to: date });
+      showDate(date);
       showView('day');
     },
-    [showPeriod, showView],
+    [showDate, showView],
   );
 
-  return { period, focusedDate, showView, showPeriod, showDay };
+  return { period, focusedDate, showView, showPeriod, showDate, showDay };
 };
