@@ -143,6 +143,14 @@ describe('doses', () => {
     expect(screen.getByText('Earlier today')).toBeOnTheScreen();
   });
 
+  test('the agenda does not call the day free while a filter hides a dose', async () => {
+    const { press } = await renderApp({ ...DUE_DOSE, events: [buildEvent()] });
+
+    await press('Sports', 'checkbox');
+
+    expect(screen.getByText('Nothing left today matches your filters.')).toBeOnTheScreen();
+  });
+
   test('a due dose is taken from its pill in Day view', async () => {
     const app = await renderApp({ ...DUE_DOSE, settings: DAY_VIEW });
     await app.press('Cetirizine, 1 tablet, 08:00, due, Maya');

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { AgendaItem } from '../../features/calendar/agenda';
-import { selectTomorrowOccurrences } from '../../features/calendar/calendarSelectors';
+import { isFilterActive } from '../../features/calendar/calendarFilter';
+import {
+  selectCalendarFilter,
+  selectTomorrowOccurrences,
+} from '../../features/calendar/calendarSelectors';
 import { getOccurrenceId } from '../../features/events/occurrences';
 import { joinDetails } from '../../features/medicines/describeMedicine';
 import { useAppSelector } from '../../features/store/hooks';
@@ -29,6 +33,8 @@ export const TodayAgenda = memo(({ isHiddenWhenEmpty }: TodayAgendaProps) => {
   const { remainingItems, finishedItems, remainingEventCount, remainingDoseCount } = useAgenda();
   const tomorrowOccurrences = useAppSelector(selectTomorrowOccurrences);
   const isEmpty = remainingItems.length + finishedItems.length === 0;
+  const isFiltered = isFilterActive(useAppSelector(selectCalendarFilter));
+  const unfilteredMessageKey = isEmpty ? 'agenda.nothingPlanned' : 'agenda.nothingLeft';
   const counts = [
     remainingEventCount > 0 && t('eventCount', { count: remainingEventCount }),
     remainingDoseCount > 0 && t('agenda.dosesLeft', { count: remainingDoseCount }),
@@ -41,7 +47,7 @@ export const TodayAgenda = memo(({ isHiddenWhenEmpty }: TodayAgendaProps) => {
           {remainingItems.map(renderItem)}
           {remainingItems.length === 0 && (
             <Text tone="secondary" isCentred style={styles.message}>
-              {t(isEmpty ? 'agenda.nothingPlanned' : 'agenda.nothingLeft')}
+              {t(isFiltered ? 'agenda.nothingMatches' : unfilteredMessageKey)}
             </Text>
           )}
         </TitledCard>
