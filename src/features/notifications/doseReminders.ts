@@ -5,7 +5,7 @@ import type { Clock } from '../../shared/services/Clock';
 import { convertToInstant } from '../../shared/time/instant';
 import { addDaysToDate, type LocalDate } from '../../shared/time/localDate';
 import { listUngeneratedDoses } from '../doses/doseGeneration';
-import { isAnswered, isDoseOpen } from '../doses/doseLog';
+import { isDoseOpen } from '../doses/doseLog';
 import type { DoseLog } from '../doses/doseLogSchema';
 import { selectRecentDoses } from '../doses/doseSelectors';
 import type { Medicine } from '../medicines/medicineSchema';
@@ -18,10 +18,7 @@ const listOpenDoses = (state: RootState, medicine: Medicine, lastDate: LocalDate
   const now = state.clock;
   const yesterday = addDaysToDate(now.date, -1);
   const loggedDoses = selectRecentDoses(state, medicine.id).filter(
-    dose =>
-      !isAnswered(dose) &&
-      dose.scheduledAt >= yesterday &&
-      isDoseOpen(dose, medicine, now.dateTime),
+    dose => dose.scheduledAt >= yesterday && isDoseOpen(dose, medicine, now.dateTime),
   );
   return [...loggedDoses, ...listUngeneratedDoses(medicine, now.date, lastDate)];
 };
