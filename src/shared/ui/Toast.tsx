@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 type ToastProps = {
   icon: LucideIcon;
@@ -20,11 +21,17 @@ type ToastProps = {
 /** The pill only. Its owner positions it and decides how long it stays. */
 export const Toast = ({ icon, message, action, style, testID }: ToastProps): ReactElement => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   return (
-    <View role="status" aria-live="polite" style={[styles.toast, style]} testID={testID}>
-      <Icon icon={icon} tone="onInverseSurface" size={20} />
-      <Text tone="onInverseSurface" style={styles.message}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.toast, isLargeText && styles.stacked, style]}
+      testID={testID}
+    >
+      {!isLargeText && <Icon icon={icon} tone="onInverseSurface" size={20} />}
+      <Text tone="onInverseSurface" style={[styles.message, !isLargeText && styles.messageInRow]}>
         {message}
       </Text>
       {action && (
@@ -53,7 +60,9 @@ const useStyles = createThemedStyles(({ colours, shadows }) => ({
     minHeight: SIZES.control,
     paddingHorizontal: SPACING.lg,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  stacked: { alignItems: 'stretch', flexDirection: 'column', gap: 0 },
+  message: { paddingVertical: SPACING.md },
+  messageInRow: { flex: 1, minWidth: 0 },
   action: {
     alignItems: 'flex-end',
     justifyContent: 'center',
