@@ -83,7 +83,7 @@ describe('Onboarding', () => {
 
     await enterPin(app, WRONG_PIN);
 
-    expect(screen.getByText('Those didn’t match. Choose your PIN again.')).toBeOnTheScreen();
+    expect(screen.getByText('Those didn’t match. Try again.')).toBeOnTheScreen();
   });
 
   test('shows the recovery code before it saves anything', async () => {

@@ -6,17 +6,22 @@ import { SPACING } from '../../shared/theme/tokens';
 import { Avatar } from '../../shared/ui/Avatar';
 import { Badge } from '../../shared/ui/Badge';
 import { Text } from '../../shared/ui/Text';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 import { useMemberSummary } from './useMemberSummary';
 
 type ProfileHeadingProps = { member: Member };
 
+/** The title is already large, and a long name must not break in the middle of a word. */
+const MAX_NAME_FONT_SCALE = 1.3;
+
 export const ProfileHeading = ({ member }: ProfileHeadingProps): ReactElement => {
   const { description, doseBadge } = useMemberSummary(member);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.heading}>
-      <Avatar name={member.name} colour={member.colour} size={72} />
+      {!isLargeText && <Avatar name={member.name} colour={member.colour} size={72} />}
       <View style={styles.texts}>
-        <Text variant="title" isHeader>
+        <Text variant="title" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE} isHeader>
           {member.name}
         </Text>
         <View style={styles.details}>

@@ -17,6 +17,9 @@ type PinHeadingProps = {
   children: ReactNode;
 };
 
+/** Keeps the digit pad on the screen at the largest text size. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 /** Fills the space above the digit pad or the buttons of a step. */
 export const PinHeading = ({
   picture,
@@ -36,7 +39,13 @@ export const PinHeading = ({
         ) : (
           <Avatar name={picture.member.name} colour={picture.member.colour} size={size} />
         )}
-        <Text variant="title" isCentred isHeader style={!isShortWindow && styles.title}>
+        <Text
+          variant="title"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          isCentred
+          isHeader
+          style={!isShortWindow && styles.title}
+        >
           {title}
         </Text>
         <Text tone="secondary" isCentred>
