@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { DoseState } from '../../features/doses/doseLogSchema';
 import { Icon } from '../../shared/ui/Icon';
@@ -14,6 +14,7 @@ const STATE_ICONS = {
   missed: { icon: CircleX, tone: 'danger' },
 } as const;
 
-export const DoseStateIcon = ({ state }: { state: DoseState }): ReactElement => (
-  <Icon {...STATE_ICONS[state]} size={26} />
+/** Memoised, because a recycled row of the dose log usually keeps its state. */
+export const DoseStateIcon = memo(
+  ({ state }: { state: DoseState }): ReactElement => <Icon {...STATE_ICONS[state]} size={26} />,
 );

@@ -73,7 +73,7 @@ export const MedicineHeading = ({ medicine, onResume }: MedicineHeadingProps): R
 
 const styles = StyleSheet.create({
   row: {
-    alignItems: 'center',
+    alignItems: 'flex-start',
     flexDirection: 'row',
     gap: 14,
     paddingBottom: SPACING.xs,
