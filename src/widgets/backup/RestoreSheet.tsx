@@ -7,13 +7,13 @@ import { shallowEqual } from 'react-redux';
 import type { RootState } from '../../app/store';
 import type { Backup } from '../../features/backup/backupFormat';
 import { restoreBackup } from '../../features/backup/restoreBackup';
+import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { IconTile } from '../../shared/ui/IconTile';
 import { Sheet } from '../../shared/ui/Sheet';
 import { Text } from '../../shared/ui/Text';
-import { useFormatInstant } from '../doses/useFormatInstant';
 import { BackupContents } from './BackupContents';
 
 type RestoreSheetProps = { backup: Backup | undefined; onClose: () => void };

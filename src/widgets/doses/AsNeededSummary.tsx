@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectNow } from '../../features/clock/clockSlice';
 import { selectRecentDoses } from '../../features/doses/doseSelectors';
 import { summariseAsNeededDoses } from '../../features/doses/doseSpacing';
+import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import type { Medicine } from '../../features/medicines/medicineSchema';
 import { selectCanLogDoses } from '../../features/members/memberSelectors';
 import { useMemberName } from '../../features/members/useMemberName';
@@ -17,7 +18,6 @@ import { Button, type ButtonVariant } from '../../shared/ui/Button';
 import { Text } from '../../shared/ui/Text';
 import { LogDoseSheet } from './LogDoseSheet';
 import { useDescribeTakenDose } from './useDescribeTakenDose';
-import { useFormatInstant } from './useFormatInstant';
 
 type AsNeededSummaryProps = { medicine: Medicine; buttonVariant: ButtonVariant };
 

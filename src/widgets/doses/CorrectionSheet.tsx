@@ -10,6 +10,7 @@ import {
   type DoseLog,
 } from '../../features/doses/doseLogSchema';
 import { formatAmount } from '../../features/localisation/formatAmount';
+import { useFormatDayAndTime } from '../../features/localisation/useFormatDayAndTime';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { showToast } from '../../features/toasts/showToast';
 import { hasSameJson } from '../../shared/lib/records';
@@ -23,7 +24,6 @@ import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { Text } from '../../shared/ui/Text';
 import { MedicineSheet, type MedicineSheetProps } from '../medicines/MedicineSheet';
 import { DoseTimeField } from './DoseTimeField';
-import { useFormatDayAndTime } from './useFormatDayAndTime';
 
 type CorrectionSheetProps = MedicineSheetProps & { dose: DoseLog };
 

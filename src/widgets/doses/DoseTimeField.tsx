@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectNowDateTime } from '../../features/clock/clockSlice';
+import { useFormatDayAndTime } from '../../features/localisation/useFormatDayAndTime';
 import { useAppSelector } from '../../features/store/hooks';
 import type { LocalDateTime } from '../../shared/time/localDateTime';
 import { DateTimeField } from '../medicines/DateTimeField';
-import { useFormatDayAndTime } from './useFormatDayAndTime';
 
 type DoseTimeFieldProps = {
   label: string;

@@ -8,6 +8,7 @@ import { asNeededDoseInputSchema } from '../../features/doses/doseLogSchema';
 import type { AsNeededSummary } from '../../features/doses/doseSpacing';
 import { logAsNeededDose } from '../../features/doses/doseThunks';
 import { quantityTextSchema } from '../../features/localisation/fieldSchemas';
+import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import { useAppDispatch } from '../../features/store/hooks';
 import { formatQuantity } from '../../shared/lib/quantity';
 import { useServices } from '../../shared/services/ServicesContext';
@@ -19,7 +20,6 @@ import { QuantityField } from '../medicines/QuantityField';
 import { DoseTimeField } from './DoseTimeField';
 import { EarlyDoseDialog } from './EarlyDoseDialog';
 import { useDescribeTakenDose } from './useDescribeTakenDose';
-import { useFormatInstant } from './useFormatInstant';
 
 const formSchema = z.object({
   amount: quantityTextSchema.pipe(asNeededDoseInputSchema.shape.amount),

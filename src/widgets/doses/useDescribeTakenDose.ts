@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { TakenDose } from '../../features/doses/doseSpacing';
 import { formatAmount } from '../../features/localisation/formatAmount';
+import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import { selectMembers } from '../../features/members/memberSelectors';
 import { useAppSelector } from '../../features/store/hooks';
 import { findById } from '../../shared/lib/records';
-import { useFormatInstant } from './useFormatInstant';
 
 /** Returns a formatter for "5 ml today at 08:04, logged by Priya". */
 export const useDescribeTakenDose = (): ((takenDose: TakenDose) => string) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { selectNowDateTime, selectToday } from '../../features/clock/clockSlice';
 import type { DoseLog } from '../../features/doses/doseLogSchema';
 import { formatDay } from '../../features/localisation/formatDay';
+import { useFormatDayAndTime } from '../../features/localisation/useFormatDayAndTime';
 import { useMemberName } from '../../features/members/useMemberName';
 import { useAppSelector } from '../../features/store/hooks';
 import { useServices } from '../../shared/services/ServicesContext';
@@ -10,7 +11,6 @@ import type { Tone } from '../../shared/theme/tones';
 import { convertToLocalDateTime } from '../../shared/time/instant';
 import { getDatePart, getTimePart } from '../../shared/time/localDateTime';
 import { useFormatTime } from '../../shared/time/useFormatTime';
-import { useFormatDayAndTime } from './useFormatDayAndTime';
 
 type DoseStatus = { text: string; tone: Tone };
 

@@ -8,6 +8,7 @@ import type { DeferredAction } from '../../features/device/deviceSchema';
 import { parseDoseId } from '../../features/doses/doseLog';
 import { selectOccurrence } from '../../features/events/eventSelectors';
 import { parseOccurrenceId } from '../../features/events/occurrences';
+import { useFormatDayAndTime } from '../../features/localisation/useFormatDayAndTime';
 import { joinDetails } from '../../features/medicines/describeMedicine';
 import { selectMedicine } from '../../features/medicines/medicineSelectors';
 import { useMemberName } from '../../features/members/useMemberName';
@@ -15,7 +16,6 @@ import { useAppSelector } from '../../features/store/hooks';
 import type { LocalDateTime } from '../../shared/time/localDateTime';
 import { IconTile } from '../../shared/ui/IconTile';
 import { Row } from '../../shared/ui/Row';
-import { useFormatDayAndTime } from '../doses/useFormatDayAndTime';
 
 type DeferredActionRowProps = { action: DeferredAction };
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { exportBackup } from '../../features/backup/exportBackup';
+import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { SPACING } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/Button';
@@ -13,7 +14,6 @@ import { IconTile } from '../../shared/ui/IconTile';
 import { Row } from '../../shared/ui/Row';
 import { Text } from '../../shared/ui/Text';
 import { RestoreBackupButton } from '../backup/RestoreBackupButton';
-import { useFormatInstant } from '../doses/useFormatInstant';
 
 export const BackupCard = (): ReactElement => {
   const { t } = useTranslation('settings', { keyPrefix: 'backup' });

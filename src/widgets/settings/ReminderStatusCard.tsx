@@ -6,6 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatInstant } from '../../features/localisation/useFormatInstant';
 import {
   selectIsBatteryRestricted,
   selectReminderCoverage,
@@ -20,7 +21,6 @@ import { Card } from '../../shared/ui/Card';
 import { Icon } from '../../shared/ui/Icon';
 import { IconTile } from '../../shared/ui/IconTile';
 import { Row } from '../../shared/ui/Row';
-import { useFormatInstant } from '../doses/useFormatInstant';
 import { ReminderProblemBanner } from '../reminders/ReminderProblemBanner';
 
 type ReminderStatusCardProps = { isReadOnly: boolean };

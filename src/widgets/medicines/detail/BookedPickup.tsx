@@ -9,12 +9,12 @@ import { View } from 'react-native';
 import type { CalendarEvent } from '../../../features/events/eventSchema';
 import { setOccurrenceStatus } from '../../../features/events/eventThunks';
 import { formatAmount } from '../../../features/localisation/formatAmount';
+import { useFormatDayAndTime } from '../../../features/localisation/useFormatDayAndTime';
 import { useAppDispatch } from '../../../features/store/hooks';
 import { showToast } from '../../../features/toasts/showToast';
 import { getDatePart } from '../../../shared/time/localDateTime';
 import { Button } from '../../../shared/ui/Button';
 import { Row } from '../../../shared/ui/Row';
-import { useFormatDayAndTime } from '../../doses/useFormatDayAndTime';
 
 type BookedPickupProps = {
   pickup: CalendarEvent;

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectToday } from '../../../features/clock/clockSlice';
 import { formatAmount } from '../../../features/localisation/formatAmount';
+import { useFormatDayAndTime } from '../../../features/localisation/useFormatDayAndTime';
 import type { Medicine } from '../../../features/medicines/medicineSchema';
 import { selectOpenPickup } from '../../../features/medicines/medicineSelectors';
 import { adjustStock } from '../../../features/medicines/medicineThunks';
@@ -23,7 +24,6 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { joinLabels } from '../../../shared/ui/joinLabels';
 import { ScalePressable } from '../../../shared/ui/ScalePressable';
 import { Text } from '../../../shared/ui/Text';
-import { useFormatDayAndTime } from '../../doses/useFormatDayAndTime';
 import { getStockBadge } from '../medicineBadges';
 import { StockSheet } from './StockSheet';
 import { useDepletionText } from './useDepletionText';

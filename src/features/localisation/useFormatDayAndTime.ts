@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectToday } from '../../features/clock/clockSlice';
-import { formatDay } from '../../features/localisation/formatDay';
-import { useAppSelector } from '../../features/store/hooks';
 import { getDatePart, getTimePart, type LocalDateTime } from '../../shared/time/localDateTime';
 import { useFormatTime } from '../../shared/time/useFormatTime';
+import { selectToday } from '../clock/clockSlice';
+import { useAppSelector } from '../store/hooks';
+import { formatDay } from './formatDay';
 
 type FormatDayAndTime = (dateTime: LocalDateTime, style?: 'standalone' | 'inline') => string;
 
