@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Occurrence } from '../../features/events/occurrences';
-import { joinDetails } from '../../features/medicines/describeMedicine';
+import { joinDetails } from '../../shared/lib/joinDetails';
 import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../shared/theme/tokens';
 import { Text } from '../../shared/ui/Text';
 import { useEventMembers } from '../events/useEventMembers';

@@ -9,8 +9,8 @@ import {
   selectTomorrowOccurrences,
 } from '../../features/calendar/calendarSelectors';
 import { getOccurrenceId } from '../../features/events/occurrences';
-import { joinDetails } from '../../features/medicines/describeMedicine';
 import { useAppSelector } from '../../features/store/hooks';
+import { joinDetails } from '../../shared/lib/joinDetails';
 import { SPACING } from '../../shared/theme/tokens';
 import { Text } from '../../shared/ui/Text';
 import { TitledCard } from '../../shared/ui/TitledCard';

@@ -6,6 +6,7 @@ import { selectToday } from '../../features/clock/clockSlice';
 import { getLastDate, getOccurrenceKey, type Occurrence } from '../../features/events/occurrences';
 import { formatDay } from '../../features/localisation/formatDay';
 import { useAppSelector } from '../../features/store/hooks';
+import { joinDetails } from '../../shared/lib/joinDetails';
 import { getDatePart, getTimePart } from '../../shared/time/localDateTime';
 import { useFormatTime } from '../../shared/time/useFormatTime';
 import { AgendaRow } from '../../shared/ui/AgendaRow';
@@ -18,9 +19,6 @@ type OccurrenceRowProps = {
   /** For a list that covers several days. */
   isDateShown?: boolean;
 };
-
-const joinDetails = (...details: (string | false | null)[]): string =>
-  details.filter(Boolean).join(' · ');
 
 /** An agenda row that opens the Event Detail. */
 export const OccurrenceRow = ({
