@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { RootState } from '../../app/store';
-import type { NotificationSummary } from '../../shared/services/Notifier';
 import type { Instant } from '../../shared/time/instant';
+import type { SystemNotifications } from './diffNotifications';
 import type { ScheduledNotification } from './notificationSchema';
 import { findUnresolvedSubject } from './reminderSubjects';
 import { isReplacedBy, isSnooze } from './storedRequests';
@@ -13,18 +13,27 @@ const DELIVERY_RETENTION_MS = 2 * millisecondsInDay;
 /** Updates the stored list from what the system still holds. iOS reports no deliveries itself. */
 export const trackDeliveries = (
   stored: ScheduledNotification[],
-  pending: NotificationSummary[],
+  { pending, displayed }: SystemNotifications,
   now: Instant,
 ): ScheduledNotification[] => {
   const pendingIds = new Set(pending.map(({ localId }) => localId));
   const storedIds = new Set(stored.map(({ localId }) => localId));
 
   const updateStatus = (notification: ScheduledNotification): ScheduledNotification => {
-    if (notification.status === 'unscheduled' || pendingIds.has(notification.localId)) {
+    const { localId, kind, status, fireAt } = notification;
+    if (pendingIds.has(localId)) {
       return notification;
     }
-    // One that is gone before its time was dropped by the system, or the clock was set back.
-    return { ...notification, status: notification.fireAt <= now ? 'delivered' : 'unscheduled' };
+    if (status !== 'unscheduled' && fireAt <= now) {
+      return { ...notification, status: 'delivered' };
+    }
+    // A failed write leaves the list behind what is displayed. The test notice reuses its id.
+    const delivery = displayed.find(item => item.localId === localId && item.fireAt <= now);
+    if (delivery && kind !== 'notice') {
+      return { ...notification, status: 'delivered', fireAt: delivery.fireAt };
+    }
+    // It was never accepted, the system dropped it, or the clock was set back after it fired.
+    return { ...notification, status: 'unscheduled' };
   };
 
   // The system holds notifications that the list lacks when the last write of the list failed.

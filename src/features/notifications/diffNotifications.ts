@@ -46,6 +46,7 @@ export const diffNotifications = (
       // A due notification is left to the system, which may be running late.
       return { planned, status: 'scheduled', shouldSchedule: shouldRecreateTriggers && !isDue };
     }
+    // After travel east, iOS fires a trigger at its wall-clock time, before the stored instant.
     if (isDue && displayedIds.has(planned.localId) && !pendingIds.has(planned.localId)) {
       return { planned, status: 'delivered', shouldSchedule: false };
     }

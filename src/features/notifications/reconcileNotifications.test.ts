@@ -126,6 +126,17 @@ describe('a failure', () => {
     expect(listPendingTimes(phone, MORNING_DOSE_ID)).toEqual(['2027-03-01T08:00']);
   });
 
+  test('to save a delivery does not let it count against the budget after a restart', async () => {
+    const phone = await openPhoneWithMedicine();
+    phone.services.clock.timeZone = 'Atlantic/Azores';
+    phone.services.storage.shouldRejectWrites = true;
+    await phone.open();
+
+    await phone.restart();
+
+    expect(phone.notifier.pending).toHaveLength(61);
+  });
+
   test('to save the generated doses leaves their reminders displayed', async () => {
     const phone = await openPhoneWithMedicine();
     phone.services.storage.shouldRejectWrites = true;
@@ -246,6 +257,15 @@ describe('travel', () => {
     await phone.restart();
 
     expect(phone.notifier.deliveries).toMatchObject([{ refId: MORNING_DOSE_ID }]);
+  });
+
+  test('east does not repeat a reminder that iOS fired at its wall-clock time', async () => {
+    const phone = await openPhoneWithMedicine();
+    phone.notifier.fire(phone.notifier.pending[0].localId);
+
+    await arriveIn(phone, 'Europe/London');
+
+    expect(phone.notifier.deliveries).toHaveLength(1);
   });
 
   test('west does not repeat a reminder that was delivered', async () => {

@@ -48,7 +48,7 @@ const applyPlan =
     // Read after the lists, so that a notification that fired meanwhile counts as delivered.
     dispatch(clockRead(readNow(clock)));
     const now = toInstant(getState().clock.instantMs);
-    const stored = trackDeliveries(getState().scheduledNotifications, pending, now);
+    const stored = trackDeliveries(getState().scheduledNotifications, { pending, displayed }, now);
     const state = { ...getState(), scheduledNotifications: stored };
 
     const diff = diffNotifications(
