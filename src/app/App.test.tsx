@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMedicine } from '../../test/fixtures/records';
+import { buildEvent, buildMedicine } from '../../test/fixtures/records';
 import { renderApp } from '../../test/renderApp';
 import { answerDose } from '../features/doses/doseThunks';
+import { destinationRequested } from '../features/navigation/destinationSlice';
 
 jest.useFakeTimers();
 
@@ -28,4 +29,37 @@ test('shows an error toast when a write fails', async () => {
   await settle(() => phone.run(answerDose('cetirizine@2027-03-01T08:00', 'taken')));
 
   expect(screen.getByText('That wasn’t saved. Please try again.')).toBeOnTheScreen();
+});
+
+describe('a reminder that is tapped', () => {
+  const events = [buildEvent(), buildEvent({ id: 'dentist', title: 'Dentist' })];
+
+  const openEvent = ({ phone, settle }, { id }) =>
+    settle(() =>
+      phone.store.dispatch(
+        destinationRequested({ type: 'event', eventId: id, occurrenceDate: '2027-03-02' }),
+      ),
+    );
+
+  test('hides the prompt that is open for another event', async () => {
+    const app = await renderApp({ events });
+    await openEvent(app, events[0]);
+    await app.press('Delete');
+
+    await openEvent(app, events[1]);
+
+    expect(screen.queryByRole('button', { name: 'Delete event' })).toBeNull();
+  });
+
+  test('keeps the text that was typed in a sheet', async () => {
+    const app = await renderApp({ events });
+    await app.press('Add an event');
+    await app.press('Add to Reminders');
+    await app.user.type(screen.getByLabelText('Or choose your own'), '45');
+
+    await openEvent(app, events[1]);
+    await app.press('Back');
+
+    expect(screen.getByDisplayValue('45')).toBeVisible();
+  });
 });

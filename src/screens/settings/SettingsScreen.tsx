@@ -22,7 +22,7 @@ export const SettingsScreen = (): ReactElement => {
   const { t } = useTranslation(['settings', 'common']);
   const isReadOnly = !useAppSelector(selectCanManageFamily);
   return (
-    <Screen testID="settings">
+    <Screen>
       <TabHeader title={t('common:tabs.Settings')} right={<MemberSwitcher />} />
       <ScreenBody>
         {isReadOnly && <Banner icon={Lock} hue="indigo" message={t('readOnly')} />}

@@ -5,7 +5,7 @@ export type ThemeHue = Hue | 'accent' | 'danger' | 'success' | 'warning';
 
 export type GradientColours = readonly [start: string, end: string];
 
-export type HueColours = {
+type HueColours = {
   /** Avatars and dots. Text on it is `onFill`. */
   fill: string;
   /** Text and icons, readable on every background and on `tint`. */

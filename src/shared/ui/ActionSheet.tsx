@@ -5,19 +5,18 @@ import { View } from 'react-native';
 import { Row } from './Row';
 import { Sheet, type SheetProps } from './Sheet';
 
-export type SheetAction = {
+type SheetAction = {
   label: string;
   /** Runs after `onClose`. */
   onPress: () => void;
   icon?: LucideIcon;
   description?: string;
   isDestructive?: boolean;
-  testID?: string;
 };
 
 type ActionSheetProps = Pick<
   SheetProps,
-  'isOpen' | 'leading' | 'onClose' | 'subtitle' | 'testID' | 'title'
+  'isOpen' | 'leading' | 'onClose' | 'subtitle' | 'title'
 > & { actions: readonly SheetAction[] };
 
 export const ActionSheet = ({ actions, ...sheetProps }: ActionSheetProps): ReactElement => (

@@ -17,7 +17,6 @@ type BannerProps = {
   hue?: ThemeHue;
   action?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export const Banner = ({
@@ -27,13 +26,12 @@ export const Banner = ({
   hue = 'warning',
   action,
   style,
-  testID,
 }: BannerProps): ReactElement => {
   const backgroundColor = useTheme().hues[hue].tint;
   const isLargeText = useIsLargeText();
   const button = action && <Button variant="text" isCompact {...action} style={styles.action} />;
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor }, style]} testID={testID}>
+    <View aria-live="polite" style={[styles.banner, { backgroundColor }, style]}>
       <Icon icon={icon} tone={hue} />
       <View style={styles.texts}>
         {Boolean(title) && <Text variant="bodyStrong">{title}</Text>}

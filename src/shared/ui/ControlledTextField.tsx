@@ -9,26 +9,22 @@ type ControlledTextFieldProps<Values extends FieldValues, Output> = Omit<
 > & {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** Converts the schema's message to user text, when that message is a translation key. */
-  formatError?: (message: string) => string;
 };
 
 /** A `TextField` bound to a string field of a react-hook-form form. */
 export const ControlledTextField = <Values extends FieldValues, Output = Values>({
   control,
   name,
-  formatError = message => message,
   ...textFieldProps
 }: ControlledTextFieldProps<Values, Output>): ReactElement => {
   const { field, fieldState } = useController({ control, name });
-  const message = fieldState.error?.message;
   return (
     <TextField
       ref={field.ref}
       value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={message && formatError(message)}
+      error={fieldState.error?.message}
       {...textFieldProps}
     />
   );

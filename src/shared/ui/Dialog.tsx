@@ -9,7 +9,6 @@ import { Button, type ButtonVariant } from './Button';
 import { Overlay } from './Overlay';
 import { OverlayOpenContext, useOverlayFade } from './OverlayLayer';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 export type DialogButton = {
   label: string;
@@ -18,7 +17,6 @@ export type DialogButton = {
   /** Defaults to `secondary`. */
   variant?: ButtonVariant;
   isDisabled?: boolean;
-  testID?: string;
 };
 
 type DialogProps = {
@@ -31,14 +29,12 @@ type DialogProps = {
   buttons: readonly DialogButton[];
   /** Shown between the message and the buttons. */
   children?: ReactNode;
-  testID?: string;
 };
 
 const DialogPanel = ({ onClose, title, message, buttons, children }: DialogProps): ReactElement => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const fadeStyle = useOverlayFade(useContext(OverlayOpenContext));
-  useAnnouncement(title);
 
   return (
     <View style={[styles.container, { marginBottom: insets.bottom, marginTop: insets.top }]}>
@@ -73,7 +69,7 @@ const DialogPanel = ({ onClose, title, message, buttons, children }: DialogProps
 };
 
 export const Dialog = (props: DialogProps): ReactElement => (
-  <Overlay isOpen={props.isOpen} onClose={props.onClose} label={props.title} testID={props.testID}>
+  <Overlay isOpen={props.isOpen} onClose={props.onClose} label={props.title}>
     <DialogPanel {...props} />
   </Overlay>
 );

@@ -15,7 +15,6 @@ type EmptyStateProps = {
   action?: { label: string; onPress: () => void; icon?: LucideIcon; variant?: ButtonVariant };
   /** A smaller illustration, for use inside a card. */
   isCompact?: boolean;
-  testID?: string;
 };
 
 const SIDE_TO_CENTRE_RATIO = 0.66;
@@ -26,12 +25,11 @@ export const EmptyState = ({
   message,
   action,
   isCompact = false,
-  testID,
 }: EmptyStateProps): ReactElement => {
   const centreSize = isCompact ? 60 : 96;
   const sideSize = Math.round(centreSize * SIDE_TO_CENTRE_RATIO);
   return (
-    <View style={[styles.container, isCompact && styles.compact]} testID={testID}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       <View style={[styles.illustration, !isCompact && styles.largeIllustration]}>
         <View style={styles.leftTile}>
           <IconTile icon={leftIcon} hue="teal" size={sideSize} />

@@ -19,14 +19,12 @@ type FormScreenProps = StackHeaderProps & {
   footer: ReactNode;
   /** Lets the form scroll to an error. */
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
-  testID?: string;
 };
 
 export const FormScreen = ({
   children,
   footer,
   scrollRef,
-  testID,
   ...headerProps
 }: FormScreenProps): ReactElement => {
   const styles = useStyles();
@@ -34,7 +32,7 @@ export const FormScreen = ({
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <Screen testID={testID}>
+    <Screen>
       <StackHeader {...headerProps} />
       <KeyboardAwareScrollView
         ref={scrollRef}

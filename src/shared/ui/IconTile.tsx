@@ -7,7 +7,7 @@ import { useTheme } from '../theme/useTheme';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 
-export type IconTileProps = { icon: LucideIcon; hue: ThemeHue; size?: number };
+type IconTileProps = { icon: LucideIcon; hue: ThemeHue; size?: number };
 
 const RADIUS_TO_SIZE_RATIO = 0.34;
 

@@ -1,5 +1,14 @@
 import { usePortal } from '@gorhom/portal';
-import { type ReactElement, useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard } from 'react-native';
 
 import { ANIMATION_DURATION_MS } from '../theme/tokens';
@@ -12,14 +21,20 @@ import { OverlayLayer, type OverlayProps } from './OverlayLayer';
 const OverlayPortal = (props: OverlayProps): null => {
   const id = useId();
   const { updatePortal, removePortal } = usePortal();
+  const navigation = useContext(NavigationContext);
   const lastOpenProps = useRef(props);
 
   useLayoutEffect(() => {
     if (props.isOpen) {
       lastOpenProps.current = props;
     }
-    updatePortal(id, <OverlayLayer key={id} {...lastOpenProps.current} isOpen={props.isOpen} />);
-  }, [id, props, updatePortal]);
+    updatePortal(
+      id,
+      <NavigationContext key={id} value={navigation}>
+        <OverlayLayer {...lastOpenProps.current} isOpen={props.isOpen} />
+      </NavigationContext>,
+    );
+  }, [id, navigation, props, updatePortal]);
 
   useLayoutEffect(() => () => removePortal(id), [id, removePortal]);
 

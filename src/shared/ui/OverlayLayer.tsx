@@ -1,12 +1,13 @@
 import { createContext, type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Pressable } from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { ANIMATION_DURATION_MS } from '../theme/tokens';
 import { useOverlayStack } from './OverlayStackContext';
+import { useAnnouncement } from './useAnnouncement';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 export type OverlayProps = {
   isOpen: boolean;
@@ -14,7 +15,6 @@ export type OverlayProps = {
   onClose: () => void;
   label: string;
   children: ReactNode;
-  testID?: string;
 };
 
 /** False while the enclosing overlay plays its closing animation. */
@@ -31,7 +31,7 @@ const useIsTopOverlay = (isOpen: boolean): boolean => {
     setOpenIds(ids => [...ids, id]);
     return () => setOpenIds(ids => ids.filter(otherId => otherId !== id));
   }, [id, isOpen, setOpenIds]);
-  return openIds[openIds.length - 1] === id;
+  return openIds.at(-1) === id;
 };
 
 /** Returns an opacity that fades in on mount, and out when `isOpen` becomes false. */
@@ -43,18 +43,17 @@ export const useOverlayFade = (isOpen: boolean): ReturnType<typeof useAnimatedSt
   return useAnimatedStyle<ViewStyle>(() => ({ opacity: opacity.get() }));
 };
 
-/** The backdrop and the modal behaviour of an `Overlay`. */
-export const OverlayLayer = ({
-  isOpen,
-  onClose,
-  label,
-  children,
-  testID,
-}: OverlayProps): ReactElement => {
+/**
+ * The backdrop and the modal behaviour of an `Overlay`. While another screen covers its own, as
+ * after a tap on a reminder, it is hidden but stays mounted, so that typed text is kept.
+ */
+export const OverlayLayer = ({ isOpen, onClose, label, children }: OverlayProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const fadeStyle = useOverlayFade(isOpen);
-  const isTop = useIsTopOverlay(isOpen);
+  const isScreenFocused = useIsScreenFocused();
+  const isTop = useIsTopOverlay(isOpen && isScreenFocused);
+  useAnnouncement(label);
 
   useEffect(() => {
     if (!isTop || Platform.OS !== 'android') {
@@ -75,8 +74,11 @@ export const OverlayLayer = ({
       accessibilityElementsHidden={!isTop}
       importantForAccessibility={isTop ? 'auto' : 'no-hide-descendants'}
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
-      testID={testID}
+      style={[
+        StyleSheet.absoluteFill,
+        !isOpen && styles.closing,
+        !isScreenFocused && styles.hidden,
+      ]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
         <Pressable
@@ -95,4 +97,5 @@ const useStyles = createThemedStyles(({ colours }) => ({
   backdrop: { backgroundColor: colours.backdrop, flex: 1 },
   // Absorbs the second tap of a double tap.
   closing: { pointerEvents: 'box-only' },
+  hidden: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
 }));

@@ -16,7 +16,6 @@ type PickerFieldProps = FieldProps & {
   placeholder?: string;
   icon?: LucideIcon;
   onPress: () => void;
-  testID?: string;
 };
 
 /** Looks like a text field, and opens a picker. */
@@ -25,7 +24,6 @@ export const PickerField = ({
   placeholder,
   icon,
   onPress,
-  testID,
   ...fieldProps
 }: PickerFieldProps): ReactElement => {
   const inputStyles = useInputStyles();
@@ -36,7 +34,6 @@ export const PickerField = ({
         aria-label={joinLabels(fieldProps.label, text)}
         onPress={() => onPress()}
         style={[inputStyles.frame, Boolean(fieldProps.error) && inputStyles.invalid]}
-        testID={testID}
       >
         <Text variant="bodyLarge" tone={value ? 'primary' : 'secondary'} style={styles.value}>
           {text}

@@ -12,19 +12,11 @@ import { ScalePressable } from './ScalePressable';
 type RadioRowProps = Omit<RowContentProps, 'trailing'> & {
   isSelected: boolean;
   onPress: () => void;
-  isDisabled?: boolean;
-  testID?: string;
 };
 
 const INDICATOR_SIZE = 24;
 
-export const RadioRow = ({
-  isSelected,
-  onPress,
-  isDisabled,
-  testID,
-  ...content
-}: RadioRowProps): ReactElement => {
+export const RadioRow = ({ isSelected, onPress, ...content }: RadioRowProps): ReactElement => {
   const styles = useStyles();
   const indicator = (
     <View style={[styles.indicator, isSelected && styles.selected]}>
@@ -36,9 +28,7 @@ export const RadioRow = ({
       role="radio"
       aria-label={joinLabels(content.label, content.value, content.description)}
       aria-checked={isSelected}
-      isDisabled={isDisabled}
       onPress={() => onPress()}
-      testID={testID}
     >
       <RowContent {...content} trailing={indicator} />
     </ScalePressable>

@@ -12,27 +12,21 @@ import { ScalePressable } from './ScalePressable';
 type RowProps = RowContentProps & {
   /** Makes the row a button. Its `trailing` node then defaults to a chevron and holds no control. */
   onPress?: () => void;
-  isDisabled?: boolean;
   error?: string;
   'aria-label'?: string;
-  testID?: string;
 };
 
 export const Row = ({
   onPress,
-  isDisabled,
   error,
   'aria-label': ariaLabel,
-  testID,
   ...content
 }: RowProps): ReactElement => (
   <View>
     {onPress ? (
       <ScalePressable
         aria-label={ariaLabel ?? joinLabels(content.label, content.value, content.description)}
-        isDisabled={isDisabled}
         onPress={() => onPress()}
-        testID={testID}
       >
         <RowContent
           trailing={<Icon icon={ChevronRight} tone="decorative" size={20} />}
@@ -40,9 +34,7 @@ export const Row = ({
         />
       </ScalePressable>
     ) : (
-      <View testID={testID}>
-        <RowContent {...content} />
-      </View>
+      <RowContent {...content} />
     )}
     {Boolean(error) && (
       <View style={styles.error}>

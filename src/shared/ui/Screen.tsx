@@ -3,16 +3,12 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 
-type ScreenProps = { children: ReactNode; testID?: string };
+type ScreenProps = { children: ReactNode };
 
 /** The root of a screen: a header, then a body. */
-export const Screen = ({ children, testID }: ScreenProps): ReactElement => {
+export const Screen = ({ children }: ScreenProps): ReactElement => {
   const styles = useStyles();
-  return (
-    <View style={styles.screen} testID={testID}>
-      {children}
-    </View>
-  );
+  return <View style={styles.screen}>{children}</View>;
 };
 
 const useStyles = createThemedStyles(({ colours }) => ({

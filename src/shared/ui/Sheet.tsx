@@ -4,13 +4,10 @@ import { DiscardDialog } from './DiscardDialog';
 import { Overlay } from './Overlay';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-export type SheetProps = SheetPanelProps & { isOpen: boolean; testID?: string };
+export type SheetProps = SheetPanelProps & { isOpen: boolean };
 
-/**
- * A bottom sheet as tall as its content. `onClose` must set `isOpen` to false. The content renders
- * outside the navigator, so call `useNavigation` in the component that renders the sheet.
- */
-export const Sheet = ({ isOpen, testID, ...panelProps }: SheetProps): ReactElement => {
+/** A bottom sheet as tall as its content. `onClose` must set `isOpen` to false. */
+export const Sheet = ({ isOpen, ...panelProps }: SheetProps): ReactElement => {
   const { title, hasChanges, onClose } = panelProps;
   const [isPromptOpen, setIsPromptOpen] = useState(false);
   return (
@@ -19,7 +16,6 @@ export const Sheet = ({ isOpen, testID, ...panelProps }: SheetProps): ReactEleme
         isOpen={isOpen}
         onClose={hasChanges ? () => setIsPromptOpen(true) : onClose}
         label={title}
-        testID={testID}
       >
         <SheetPanel {...panelProps} />
       </Overlay>

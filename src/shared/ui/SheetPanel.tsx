@@ -1,7 +1,4 @@
-import BottomSheet, {
-  type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { OverlayOpenContext } from './OverlayLayer';
-import { SheetContext } from './SheetContext';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 export type SheetPanelProps = {
@@ -83,27 +80,25 @@ export const SheetPanel = ({
       onClose={isOpen ? onClose : undefined}
       topInset={insets.top + SPACING.xl}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-          <View style={styles.header}>
-            {leading}
-            <View style={styles.titles}>
-              <Text variant="heading" isHeader>
-                {title}
+      <SheetScrollView
+        contentStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      >
+        <View style={styles.header}>
+          {leading}
+          <View style={styles.titles}>
+            <Text variant="heading" isHeader>
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant="secondary" tone="secondary">
+                {subtitle}
               </Text>
-              {Boolean(subtitle) && (
-                <Text variant="secondary" tone="secondary">
-                  {subtitle}
-                </Text>
-              )}
-            </View>
+            )}
           </View>
-          <SheetContext value={true}>
-            {children}
-            {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-          </SheetContext>
         </View>
-      </BottomSheetScrollView>
+        {children}
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </SheetScrollView>
     </BottomSheet>
   );
 };

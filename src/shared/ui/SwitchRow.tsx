@@ -2,26 +2,22 @@ import type { ReactElement } from 'react';
 
 import { joinLabels } from './joinLabels';
 import { RowContent, type RowContentProps } from './RowContent';
-import { Switch, type SwitchProps } from './Switch';
+import { ScalePressable } from './ScalePressable';
 import { SwitchTrack } from './SwitchTrack';
 
-type SwitchRowProps = Omit<RowContentProps, 'trailing'> & Omit<SwitchProps, 'children'>;
+type SwitchRowProps = Omit<RowContentProps, 'trailing'> & {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+};
 
 /** A row that toggles wherever it is pressed. */
-export const SwitchRow = ({
-  isOn,
-  onChange,
-  isDisabled,
-  testID,
-  ...content
-}: SwitchRowProps): ReactElement => (
-  <Switch
-    label={joinLabels(content.label, content.value, content.description)}
-    isOn={isOn}
-    onChange={onChange}
-    isDisabled={isDisabled}
-    testID={testID}
+export const SwitchRow = ({ isOn, onChange, ...content }: SwitchRowProps): ReactElement => (
+  <ScalePressable
+    role="switch"
+    aria-label={joinLabels(content.label, content.value, content.description)}
+    aria-checked={isOn}
+    onPress={() => onChange(!isOn)}
   >
     <RowContent {...content} trailing={<SwitchTrack isOn={isOn} />} />
-  </Switch>
+  </ScalePressable>
 );

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useContext, useState } from 'react';
+import { type ReactElement, type Ref, useContext, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useServices } from '../services/ServicesContext';
@@ -32,12 +32,15 @@ export const TextField = ({
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { SheetTextInput } = useServices();
-  const Input = useContext(SheetContext) ? SheetTextInput : TextInput;
+  const sheet = useContext(SheetContext);
+  const Input = sheet ? SheetTextInput : TextInput;
+  const frameRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
       <View
+        ref={frameRef}
         style={[
           inputStyles.frame,
           isFocused && inputStyles.focused,
@@ -53,10 +56,12 @@ export const TextField = ({
           placeholderTextColor={colours.textSecondary}
           onFocus={event => {
             setIsFocused(true);
+            sheet?.setFocusedField(frameRef.current);
             onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            sheet?.setFocusedField(null);
             onBlur?.(event);
           }}
           style={[styles.input, inputProps.multiline && styles.multiline]}

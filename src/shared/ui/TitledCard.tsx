@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '../theme/tokens';
 import { Card, type CardProps } from './Card';
 import { Text } from './Text';
 
-type TitledCardProps = CardProps & {
+type TitledCardProps = Omit<CardProps, 'testID'> & {
   title: string;
   /** Follows the title in a lighter weight, such as "3 events". */
   detail?: string;
@@ -17,12 +17,11 @@ export const TitledCard = ({
   detail,
   variant = 'rows',
   style,
-  testID,
   children,
 }: TitledCardProps): ReactElement => {
   const styles = useStyles();
   return (
-    <View style={[styles.container, style]} testID={testID}>
+    <View style={[styles.container, style]}>
       <Text variant="bodyStrong" isCentred isHeader style={styles.title}>
         {title}
         {Boolean(detail) && <Text tone="secondary"> · {detail}</Text>}

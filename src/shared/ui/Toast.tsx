@@ -15,11 +15,10 @@ type ToastProps = {
   message: string;
   action?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 /** The pill only. Its owner positions it and decides how long it stays. */
-export const Toast = ({ icon, message, action, style, testID }: ToastProps): ReactElement => {
+export const Toast = ({ icon, message, action, style }: ToastProps): ReactElement => {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   useAnnouncement(message);
@@ -28,7 +27,6 @@ export const Toast = ({ icon, message, action, style, testID }: ToastProps): Rea
       role="status"
       aria-live="polite"
       style={[styles.toast, isLargeText && styles.stacked, style]}
-      testID={testID}
     >
       {!isLargeText && <Icon icon={icon} tone="onInverseSurface" size={20} />}
       <Text tone="onInverseSurface" style={[styles.message, !isLargeText && styles.messageInRow]}>

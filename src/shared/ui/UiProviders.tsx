@@ -15,7 +15,8 @@ type UiProvidersProps = {
 
 /**
  * Sheets and dialogs render beside `children`, through a portal. Their content sees only the
- * contexts above this component, so the store and the services must be provided there.
+ * contexts above this component and its screen's navigation, so provide the store and the
+ * services there.
  */
 export const UiProviders = ({ children, foreground }: UiProvidersProps): ReactElement => {
   const [openIds, setOpenIds] = useState<string[]>([]);

@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, useContext } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +12,6 @@ type DoseSheetProps = { isOpen: boolean; doses: DoseSlot['doses']; onClose: () =
 
 export const DoseSheet = ({ isOpen, doses, onClose }: DoseSheetProps): ReactElement => {
   const { t } = useTranslation('calendar');
-  const navigation = useContext(NavigationContext);
   return (
     <Sheet
       isOpen={isOpen}
@@ -21,14 +19,11 @@ export const DoseSheet = ({ isOpen, doses, onClose }: DoseSheetProps): ReactElem
       title={t('doses.sheetTitle', { count: doses.length })}
       subtitle={formatDate(getDatePart(doses[0].scheduledAt), 'full')}
     >
-      {/* A sheet renders outside the navigator, which DoseRow requires. */}
-      <NavigationContext value={navigation}>
-        <View>
-          {doses.map(dose => (
-            <DoseRow key={dose.id} dose={dose} isPressable={false} />
-          ))}
-        </View>
-      </NavigationContext>
+      <View>
+        {doses.map(dose => (
+          <DoseRow key={dose.id} dose={dose} isPressable={false} />
+        ))}
+      </View>
     </Sheet>
   );
 };

@@ -4,7 +4,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ReminderProblem } from '../../features/notifications/reminderStatusSelectors';
 import { fixReminderProblem } from '../../features/notifications/reminderStatusThunks';
@@ -12,7 +11,7 @@ import { useAppDispatch } from '../../features/store/hooks';
 import type { ThemeHue } from '../../shared/theme/themes';
 import { Banner } from '../../shared/ui/Banner';
 
-type ReminderProblemBannerProps = { problem: ReminderProblem; style?: StyleProp<ViewStyle> };
+type ReminderProblemBannerProps = { problem: ReminderProblem };
 
 const APPEARANCES: Record<ReminderProblem, { icon: LucideIcon; hue: ThemeHue }> = {
   permission: { icon: BellOff, hue: 'warning' },
@@ -21,10 +20,7 @@ const APPEARANCES: Record<ReminderProblem, { icon: LucideIcon; hue: ThemeHue }> 
   exactAlarms: { icon: AlarmClockOff, hue: 'warning' },
 };
 
-export const ReminderProblemBanner = ({
-  problem,
-  style,
-}: ReminderProblemBannerProps): ReactElement => {
+export const ReminderProblemBanner = ({ problem }: ReminderProblemBannerProps): ReactElement => {
   const { t } = useTranslation('reminders');
   const dispatch = useAppDispatch();
   return (
@@ -36,7 +32,6 @@ export const ReminderProblemBanner = ({
         label: t(`problem.${problem}.action`),
         onPress: () => dispatch(fixReminderProblem(problem)),
       }}
-      style={style}
     />
   );
 };

@@ -2,7 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { undoDose } from '../../features/doses/doseThunks';
@@ -42,16 +43,23 @@ const ExpiringToast = ({ id, message, tone, expiresAtMs, undo }: ToastRecord): R
   return <Toast icon={ICONS[tone]} message={message} action={action} />;
 };
 
-/** Stacks the toasts above the tab bar or a form's footer, so that each dose keeps its Undo. */
+/**
+ * Stacks the toasts, so that each dose keeps its Undo. They sit above the tab bar or a form's
+ * footer, and rise with the keyboard, which stays open after a failed save.
+ */
 export const ToastHost = ({ hasFloatingButton }: ToastHostProps): ReactElement => {
   const toasts = useAppSelector(selectToasts);
-  const bottom = useSafeAreaInsets().bottom + SIZES.tabBar + SPACING.lg + SPACING.xs;
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + SIZES.tabBar + SPACING.lg + SPACING.xs;
   return (
-    <View style={[styles.host, hasFloatingButton && styles.besideButton, { bottom }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.host, hasFloatingButton && styles.besideButton, { bottom }]}
+    >
       {toasts.slice(-MAX_VISIBLE_COUNT).map(toast => (
         <ExpiringToast key={toast.id} {...toast} />
       ))}
-    </View>
+    </KeyboardStickyView>
   );
 };
 
