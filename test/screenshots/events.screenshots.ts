@@ -110,6 +110,9 @@ test('a pickup', async ({ app, capture }) => {
   await app.open();
   await app.press(/^Pick up Ramipril/);
   await capture('event-detail-pickup');
+  await app.press('Change pickup');
+  await capture('event-detail-pickup-sheet');
+  await app.press('Save pickup');
   await app.press('Edit');
   await capture('event-editor-pickup');
   await app.press('Back');

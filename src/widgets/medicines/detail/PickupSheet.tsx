@@ -26,11 +26,16 @@ import { QuantityField } from '../QuantityField';
 import { BookedPickup } from './BookedPickup';
 import { useDepletionText } from './useDepletionText';
 
+type PickupSheetProps = MedicineSheetProps & {
+  /** Opens a booked pickup on its form, for a screen that already shows its details. */
+  shouldSkipSummary?: boolean;
+};
+
 const formSchema = pickupInputSchema.extend({
   quantity: quantityTextSchema.pipe(pickupInputSchema.shape.quantity),
 });
 
-const PickupForm = (props: MedicineSheetProps): ReactElement => {
+const PickupForm = ({ shouldSkipSummary = false, ...props }: PickupSheetProps): ReactElement => {
   const { medicine, onClose } = props;
   const { t } = useTranslation('medicines');
   const dispatch = useAppDispatch();
@@ -40,7 +45,7 @@ const PickupForm = (props: MedicineSheetProps): ReactElement => {
   const events = useAppSelector(selectEvents);
   // Read once: a save must not put "Mark collected" under the finger that pressed Save.
   const [pickup] = useState(useAppSelector(state => selectOpenPickup(state, medicine.id)));
-  const [isChanging, setIsChanging] = useState(false);
+  const [isChanging, setIsChanging] = useState(shouldSkipSummary);
 
   const [{ quantity, ...initialValues }] = useState(() =>
     pickup
