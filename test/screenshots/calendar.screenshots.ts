@@ -75,6 +75,8 @@ test('a busy day with overlaps, all-day, done and cancelled events', async ({ ap
   await capture('calendar-busy-week');
   await app.press('Day', 'radio');
   await capture('calendar-busy-day');
+  await app.press(/more events on/);
+  await capture('calendar-all-day-sheet');
 });
 
 test('no events yet', async ({ app, capture }) => {

@@ -13,7 +13,7 @@ export type AllDayBar = Interval & {
   endsLater: boolean;
 };
 
-export type AllDayLayout = {
+type AllDayLayout = {
   bars: AllDayBar[];
   /** For each day of the range, the number of events whose bar did not fit. */
   hiddenCounts: number[];

@@ -2,6 +2,7 @@ import { type DateRange, listDates, type LocalDate } from '../../shared/time/loc
 import { getDatePart } from '../../shared/time/localDateTime';
 import { getLastDate, type Occurrence } from '../events/occurrences';
 import type { Member } from '../members/memberSchema';
+import { includesDate } from './periods';
 
 export type DaySummary = {
   date: LocalDate;
@@ -21,7 +22,7 @@ export const listDaySummaries = (
     memberIds: occurrence.memberIds,
   }));
   return listDates(range).map(date => {
-    const daySpans = spans.filter(({ from, to }) => from <= date && date <= to);
+    const daySpans = spans.filter(span => includesDate(span, date));
     return {
       date,
       eventCount: daySpans.length,

@@ -1,3 +1,5 @@
+import { monthsInYear } from 'date-fns/constants';
+
 import {
   addDaysToDate,
   addMonthsToDate,
@@ -18,7 +20,6 @@ export type CalendarView = CalendarPreferences['calendarView'];
 export type Period = DateRange & { view: CalendarView };
 
 const EPOCH_DATE: LocalDate = '1970-01-01';
-export const MONTHS_PER_YEAR = 12;
 
 const getWeekRange = (date: LocalDate, weekStart: Weekday): DateRange => {
   const from = getStartOfWeek(date, weekStart);
@@ -49,7 +50,7 @@ export const shiftPeriod = ({ view, from, to }: Period, periodCount: number): Pe
 export const getPeriodIndex = ({ view, from }: Period): number => {
   switch (view) {
     case 'month':
-      return Number(from.slice(0, 4)) * MONTHS_PER_YEAR + Number(from.slice(5, 7));
+      return Number(from.slice(0, 4)) * monthsInYear + Number(from.slice(5, 7));
     case 'week':
       return Math.floor(countDaysBetween(EPOCH_DATE, from) / DAYS_PER_WEEK);
     case 'day':

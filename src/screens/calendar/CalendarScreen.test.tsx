@@ -161,6 +161,16 @@ describe('doses', () => {
   });
 });
 
+test('Day view lists the all-day events that do not fit in a sheet', async () => {
+  const span = { allDay: true, start: '2027-03-01T00:00', end: '2027-03-02T00:00' };
+  const events = ['Trip', 'Fair', 'Visit'].map(title => buildEvent({ id: title, title, ...span }));
+  const { press } = await renderApp({ events, settings: DAY_VIEW });
+
+  await press(/more events? on Mon 1 Mar$/);
+
+  expect(queryButton(/^Visit, All day/)).toBeOnTheScreen();
+});
+
 test('a filter that matches nothing can be cleared', async () => {
   const { press } = await renderApp({ events: [buildEvent()] });
   await press('Health', 'checkbox');

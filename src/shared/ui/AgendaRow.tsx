@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { SPACING } from '../theme/tokens';
+import { SIZES, SPACING } from '../theme/tokens';
 import type { Tone } from '../theme/tones';
 import { joinLabels } from './joinLabels';
 import { ScalePressable } from './ScalePressable';
@@ -28,6 +28,8 @@ type AgendaRowProps = {
 
 const TIME_WIDTH = 58;
 const TEXT_OFFSET = TIME_WIDTH + 1 + SPACING.md;
+/** A narrower window needs the whole width for two buttons. */
+const MIN_INSET_FOOTER_WINDOW_WIDTH = 360;
 
 export const AgendaRow = ({
   time,
@@ -44,6 +46,7 @@ export const AgendaRow = ({
 }: AgendaRowProps): ReactElement => {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isWide = useWindowDimensions().width >= MIN_INSET_FOOTER_WINDOW_WIDTH;
   const content = (
     <>
       {!isLargeText && (
@@ -89,7 +92,15 @@ export const AgendaRow = ({
         </View>
       )}
       {Boolean(footer) && (
-        <View style={[styles.footer, !isLargeText && styles.footerBesideTime]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            !isLargeText && styles.footerBesideTime,
+            !isLargeText && isWide && styles.insetFooter,
+          ]}
+        >
+          {footer}
+        </View>
       )}
     </View>
   );
@@ -108,4 +119,6 @@ const useStyles = createThemedStyles(({ colours }) => ({
   doneTitle: { textDecorationLine: 'line-through' },
   footer: { flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.md },
   footerBesideTime: { paddingLeft: TEXT_OFFSET },
+  // Leaves the column of the tile free, which is where a floating button lies over the list.
+  insetFooter: { paddingRight: SIZES.touchTarget + SPACING.sm },
 }));

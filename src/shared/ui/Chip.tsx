@@ -54,12 +54,13 @@ export const Chip = ({
           styles.pill,
           variant === 'outlined' && styles.outlined,
           isSelected && styles.selected,
+          icon && styles.withIcon,
           avatar && styles.withAvatar,
         ]}
       >
         {avatar && <Avatar name={avatar.name} colour={avatar.colour} size={24} />}
         {icon && <Icon icon={icon} tone={tone} size={SIZES.smallIcon} />}
-        <Text variant="secondary" tone={tone} style={styles.label}>
+        <Text variant="secondary" tone={tone} numberOfLines={avatar && 1} style={styles.label}>
           {label}
         </Text>
         {isRemovable && <Icon icon={X} tone={tone} size={SIZES.smallIcon} />}
@@ -91,6 +92,8 @@ const useStyles = createThemedStyles(({ colours }) => ({
   },
   outlined: { backgroundColor: colours.surface, borderColor: colours.border },
   selected: { backgroundColor: colours.inverseSurface, borderColor: colours.inverseSurface },
-  withAvatar: { paddingLeft: SPACING.xs },
+  withIcon: { gap: SPACING.xs, paddingLeft: SPACING.sm, paddingRight: 10 },
+  // A long name is cut, so that it does not push the other members out of view.
+  withAvatar: { maxWidth: 180, paddingLeft: SPACING.xs },
   label: { fontWeight: '500' },
 }));

@@ -18,6 +18,9 @@ type SegmentedControlProps<Value> = {
 
 const THUMB_INSET = 3;
 
+/** The largest scale at which the labels fit side by side on the narrowest phone. */
+const MAX_FONT_SCALES_BY_OPTION_COUNT: Record<number, number> = { 2: 1.75, 3: 1.4, 4: 1.15 };
+
 export const SegmentedControl = <Value extends string | number>({
   label,
   options,
@@ -56,6 +59,7 @@ export const SegmentedControl = <Value extends string | number>({
             variant="label"
             tone={option.value === value ? 'primary' : 'secondary'}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_FONT_SCALES_BY_OPTION_COUNT[options.length] ?? 1}
             numberOfLines={1}
           >
             {option.label}

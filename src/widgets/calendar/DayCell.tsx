@@ -48,22 +48,34 @@ export const DayCell = memo(
         onPress={() => onPress(day.date)}
         style={({ pressed }) => [styles.cell, pressed && styles.pressedCell]}
       >
-        <View style={[styles.number, isToday && styles.todayNumber]}>
+        <View
+          style={[
+            styles.content,
+            hasDots ? styles.withDots : styles.withoutDots,
+            isToday && styles.today,
+          ]}
+        >
           <Text
-            variant={isOutsideMonth ? 'body' : 'rowTitle'}
+            variant={isOutsideMonth ? 'bodyLarge' : 'rowTitle'}
             tone={isToday ? 'onAccent' : numberTone}
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           >
             {Number(day.date.slice(8))}
           </Text>
+          {hasDots && day.members.length > 0 && (
+            <View style={[styles.dots, isOutsideMonth && styles.fadedDots]}>
+              {day.members.slice(0, MAX_DOT_COUNT).map(({ id, colour }) => (
+                <View
+                  key={id}
+                  style={[
+                    styles.dot,
+                    isToday ? styles.todayDot : { backgroundColor: HUE_FILLS[getHue(colour)] },
+                  ]}
+                />
+              ))}
+            </View>
+          )}
         </View>
-        {hasDots && day.members.length > 0 && (
-          <View style={[styles.dots, isOutsideMonth && styles.fadedDots]}>
-            {day.members.slice(0, MAX_DOT_COUNT).map(({ id, colour }) => (
-              <View key={id} style={[styles.dot, { backgroundColor: HUE_FILLS[getHue(colour)] }]} />
-            ))}
-          </View>
-        )}
       </Pressable>
     );
   },
@@ -74,20 +86,16 @@ const useStyles = createThemedStyles(({ colours }) => ({
     alignItems: 'center',
     borderRadius: RADIUS.cell,
     flex: 1,
-    gap: 2,
     height: DAY_CELL_HEIGHT,
-    paddingTop: 2,
+    justifyContent: 'center',
   },
   pressedCell: { backgroundColor: colours.inputBackground },
-  number: {
-    alignItems: 'center',
-    borderRadius: 13,
-    height: 32,
-    justifyContent: 'center',
-    width: 34,
-  },
-  todayNumber: { backgroundColor: colours.accent },
-  dots: { flexDirection: 'row', gap: 2 },
+  content: { alignItems: 'center', borderRadius: RADIUS.cell },
+  withDots: { height: DAY_CELL_HEIGHT, maxWidth: '100%', paddingTop: 6, width: 48 },
+  withoutDots: { height: 38, justifyContent: 'center', maxWidth: '100%', width: 40 },
+  today: { backgroundColor: colours.accent },
+  dots: { bottom: 7, flexDirection: 'row', gap: 2, position: 'absolute' },
+  todayDot: { backgroundColor: colours.onAccent },
   fadedDots: { opacity: 0.45 },
   dot: { borderRadius: RADIUS.pill, height: DOT_SIZE, width: DOT_SIZE },
 }));

@@ -28,10 +28,11 @@ import { Icon } from '../../shared/ui/Icon';
 import { joinLabels } from '../../shared/ui/joinLabels';
 import { ScalePressable } from '../../shared/ui/ScalePressable';
 import { Text } from '../../shared/ui/Text';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 import { AvatarStack } from './AvatarStack';
 import { DoseSheet } from './DoseSheet';
 
-type DoseBlockProps = { doses: DoseSlot['doses']; width: number };
+type DoseBlockProps = { doses: DoseSlot['doses']; width: number; textScale: number };
 
 const STATUS_ICONS: Record<DoseSlotStatus, { icon: LucideIcon; tone: Tone }> = {
   due: { icon: BellRing, tone: 'warning' },
@@ -44,7 +45,7 @@ const STATUS_ICONS: Record<DoseSlotStatus, { icon: LucideIcon; tone: Tone }> = {
 const MIN_TEXT_WIDTH = 110;
 
 /** A pill for the doses of one time of day. It opens them in a sheet. */
-export const DoseBlock = ({ doses, width }: DoseBlockProps): ReactElement => {
+export const DoseBlock = ({ doses, width, textScale }: DoseBlockProps): ReactElement => {
   const { t } = useTranslation(['calendar', 'doses']);
   const styles = useStyles();
   const formatTime = useFormatTime();
@@ -55,6 +56,7 @@ export const DoseBlock = ({ doses, width }: DoseBlockProps): ReactElement => {
     doses.some(({ medicineId }) => findById(medicines, medicineId)?.memberId === id),
   );
   const [{ medicineId, amount, unit, scheduledAt }] = doses;
+  const lineCount = useIsLargeText() ? 2 : 1;
   const isSingle = doses.length === 1;
   const statusText = t(`doses.statuses.${status}`);
   const summary =
@@ -82,8 +84,8 @@ export const DoseBlock = ({ doses, width }: DoseBlockProps): ReactElement => {
       >
         <View style={[styles.pill, status === 'due' && styles.duePill]}>
           <AvatarStack members={members} availableWidth={width / 3} />
-          {width >= MIN_TEXT_WIDTH && (
-            <Text variant="secondary" numberOfLines={1} style={styles.text}>
+          {width >= MIN_TEXT_WIDTH * textScale && (
+            <Text variant="secondary" numberOfLines={lineCount} style={styles.text}>
               {text}
             </Text>
           )}
@@ -101,7 +103,7 @@ const useStyles = createThemedStyles(({ colours, hues }) => ({
     alignItems: 'center',
     backgroundColor: colours.surface,
     borderColor: colours.border,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.control,
     borderWidth: 1,
     flexDirection: 'row',
     gap: 6,

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { selectCalendarFilter } from '../../features/calendar/calendarSelectors';
 import { EVENT_CATEGORIES } from '../../features/events/eventSchema';
@@ -10,19 +9,15 @@ import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { Chip } from '../../shared/ui/Chip';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
 import { toggleItem } from '../../shared/ui/toggleItem';
-import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 import { CATEGORY_ICONS } from '../events/categoryIcons';
-
-/** Below this height, a second row of chips would take the place of a week. */
-const MIN_TWO_ROW_HEIGHT = 700;
+import { useIsHeaderCompact } from './useIsHeaderCompact';
 
 export const FilterChips = memo(() => {
   const { t } = useTranslation(['calendar', 'events']);
   const dispatch = useAppDispatch();
   const members = useAppSelector(selectMembers);
   const { filterMemberIds, filterCategories } = useAppSelector(selectCalendarFilter);
-  const isLargeText = useIsLargeText();
-  const isShortScreen = useWindowDimensions().height < MIN_TWO_ROW_HEIGHT;
+  const isHeaderCompact = useIsHeaderCompact();
 
   const filterByMembers = (memberIds: string[]) =>
     dispatch(updateCalendarPreferences({ filterMemberIds: memberIds }));
@@ -60,7 +55,7 @@ export const FilterChips = memo(() => {
     />
   ));
 
-  return isShortScreen || isLargeText ? (
+  return isHeaderCompact ? (
     <ChipGroup isScrollable>
       {memberChips}
       {categoryChips}

@@ -41,7 +41,7 @@ export const GridPage = memo(({ from, to, onHourPress }: GridPageProps) => {
     return (
       <View key={block.id} style={[styles.block, frame]}>
         {'doses' in block ? (
-          <DoseBlock doses={block.doses} width={frame.width} />
+          <DoseBlock doses={block.doses} width={frame.width} textScale={textScale} />
         ) : (
           <EventBlock
             occurrence={block.occurrence}

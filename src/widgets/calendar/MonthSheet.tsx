@@ -1,10 +1,10 @@
+import { monthsInYear } from 'date-fns/constants';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MONTHS_PER_YEAR } from '../../features/calendar/periods';
 import { selectToday } from '../../features/clock/clockSlice';
 import { useAppSelector } from '../../features/store/hooks';
 import { createThemedStyles } from '../../shared/theme/createThemedStyles';
@@ -26,7 +26,7 @@ const MonthChooser = ({ selectedMonth, onSelect }: MonthChooserProps) => {
   const currentMonth = getMonth(useAppSelector(selectToday));
   const [year, setYear] = useState(Number(selectedMonth.slice(0, 4)));
   const months = Array.from(
-    { length: MONTHS_PER_YEAR },
+    { length: monthsInYear },
     (_, index) => `${year}-${padNumber(index + 1)}`,
   );
   return (
