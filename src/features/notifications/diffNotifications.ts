@@ -1,5 +1,5 @@
-import type { NotificationSummary } from '../../shared/services/Notifier';
-import type { Instant } from '../../shared/time/instant';
+import { MIN_TRIGGER_DELAY_MS, type NotificationSummary } from '../../shared/services/Notifier';
+import { type Instant, toInstant } from '../../shared/time/instant';
 import type { ScheduledNotification } from './notificationSchema';
 import type { PlannedNotification } from './planNotifications';
 
@@ -34,6 +34,7 @@ export const diffNotifications = (
   { pending, displayed }: SystemNotifications,
   { stored, now, shouldRecreateTriggers }: DiffOptions,
 ): NotificationDiff => {
+  const dueBefore = toInstant(Date.parse(now) + MIN_TRIGGER_DELAY_MS);
   const pendingIds = new Set(pending.map(({ localId }) => localId));
   const displayedIds = new Set(displayed.map(({ localId }) => localId));
   const signaturesById = new Map(stored.map(({ localId, signature }) => [localId, signature]));
@@ -41,7 +42,7 @@ export const diffNotifications = (
     pendingIds.has(localId) && signaturesById.get(localId) === signature;
 
   const createEntry = (planned: PlannedNotification): PlanEntry => {
-    const isDue = planned.fireAt <= now;
+    const isDue = planned.fireAt < dueBefore;
     if (isUpToDate(planned)) {
       // A due notification is left to the system, which may be running late.
       return { planned, status: 'scheduled', shouldSchedule: shouldRecreateTriggers && !isDue };

@@ -27,6 +27,17 @@ describe('scheduling', () => {
     expect(calls.flatMap(({ mock }) => mock.calls)).toEqual([]);
   });
 
+  test('does not repeat a reminder that was displayed a second before its time', async () => {
+    const phone = await openPhoneWithMedicine();
+    const [{ localId, fireAt }] = phone.notifier.pending;
+    phone.services.clock.currentTimeMs = Date.parse(fireAt) - 1000;
+    phone.notifier.fire(localId);
+
+    await phone.open();
+
+    expect(phone.notifier.pending).not.toContainEqual(expect.objectContaining({ localId }));
+  });
+
   test('recreates every trigger on a cold start, although the system lists them', async () => {
     const phone = await openPhoneWithMedicine();
     const schedule = spyOnSchedule(phone);

@@ -1,7 +1,11 @@
 import notifee, { type NotificationSettings } from '@notifee/react-native';
 
 import type { Clock } from '../../shared/services/Clock';
-import type { NotificationRequest, Notifier } from '../../shared/services/Notifier';
+import {
+  MIN_TRIGGER_DELAY_MS,
+  type NotificationRequest,
+  type Notifier,
+} from '../../shared/services/Notifier';
 import { buildChannels, buildNotification, buildTrigger } from './buildNotification';
 import { buildCategories } from './buttons';
 import { subscribeToEvents } from './events';
@@ -15,8 +19,6 @@ import {
   showPermissionPrompt,
 } from './permission';
 
-/** Notifee throws for a past trigger, and iOS never fires one that passes while it is being added. */
-const MIN_TRIGGER_DELAY_MS = 2000;
 /** Lets consecutive `schedule` calls share one read of the system's settings. */
 const SETTINGS_MAX_AGE_MS = 1000;
 

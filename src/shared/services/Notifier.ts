@@ -13,6 +13,9 @@ export const NOTIFICATION_BUTTONS: Record<NotificationKind, NotificationButtonId
   notice: [],
 };
 
+/** Notifee throws for a past trigger, and iOS never fires one that passes while it is being added. */
+export const MIN_TRIGGER_DELAY_MS = 2000;
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export type ReminderStatus = {
@@ -59,7 +62,7 @@ export type Notifier = {
   openSystemSettings(page: SystemSettingsPage): Promise<void>;
   /**
    * Replaces any pending notification with the same `localId`. Displays at once when `fireAt` is
-   * not in the future. Does nothing without permission.
+   * less than `MIN_TRIGGER_DELAY_MS` ahead. Does nothing without permission.
    */
   schedule(request: NotificationRequest): Promise<void>;
   /** Removes the notification, whether it is pending or displayed. */
