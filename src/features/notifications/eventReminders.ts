@@ -9,7 +9,7 @@ import { MAX_REMINDER_OFFSET_MINUTES } from '../events/eventSchema';
 import { selectEventExceptions, selectEvents } from '../events/eventSelectors';
 import { getOccurrenceId, listOccurrences, type Occurrence } from '../events/occurrences';
 import { createAppSelector } from '../store/createAppSelector';
-import type { Reminder } from './reminderSubjects';
+import { type Reminder, shouldRemindOf } from './reminderSubjects';
 
 export const ALL_DAY_REMINDER_TIME = '09:00';
 
@@ -66,7 +66,7 @@ export const listEventReminders = (
   const from = addDaysToDate(now.date, -1);
   const to = addDaysToDate(lastDate, MAX_REMINDER_OFFSET_MINUTES / minutesInDay);
   return selectRemindingOccurrences(state, from, to)
-    .filter(occurrence => occurrence.status === 'scheduled' && canRemindBy(occurrence, lastDate))
+    .filter(occurrence => canRemindBy(occurrence, lastDate) && shouldRemindOf(state, occurrence))
     .flatMap(occurrence =>
       occurrence.reminderOffsets.map(offset => ({
         localId: `${getEventReminderIdPrefix(occurrence)}${offset}`,

@@ -39,6 +39,10 @@ const findDose = (state: RootState, medicine: Medicine, doseId: string): DoseLog
   );
 };
 
+/** A paused medicine still needs its pickup, because running out is a common reason to pause. */
+export const shouldRemindOf = (state: RootState, { status, medicineId }: Occurrence): boolean =>
+  status === 'scheduled' && selectMedicine(state, medicineId)?.status !== 'discontinued';
+
 const SUBJECT_FINDERS: Record<NotificationKind, SubjectFinder> = {
   dose: (state, refId) => {
     const medicine = selectMedicine(state, parseDoseId(refId).medicineId);
@@ -49,7 +53,9 @@ const SUBJECT_FINDERS: Record<NotificationKind, SubjectFinder> = {
   },
   event: (state, refId) => {
     const occurrence = selectOccurrence(state, parseOccurrenceId(refId));
-    return occurrence?.status === 'scheduled' ? { kind: 'event', occurrence } : undefined;
+    return occurrence && shouldRemindOf(state, occurrence)
+      ? { kind: 'event', occurrence }
+      : undefined;
   },
   lowstock: (state, refId) => {
     const medicine = selectMedicine(state, refId);

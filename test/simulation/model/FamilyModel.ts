@@ -28,6 +28,9 @@ type Request = Omit<Reminder, 'isWorthDisplayingLate'>;
 
 export const getOccurrenceId = ({ eventId, day }: Occurrence) => `${eventId}@${formatDate(day)}`;
 
+const isAwaited = ({ isDone, pickup }: Occurrence) =>
+  !isDone && pickup?.medicine.status !== 'discontinued';
+
 /** What the family has told the app, and the reminders that follow from it. Imports no app code. */
 export class FamilyModel {
   clock: ModelClock;
@@ -114,7 +117,8 @@ export class FamilyModel {
   isUnresolved(refId: string) {
     const medicine = this.medicines.find(({ id }) => refId.startsWith(id));
     if (!medicine) {
-      return this.findOccurrence(refId)?.isDone === false;
+      const occurrence = this.findOccurrence(refId);
+      return occurrence !== undefined && isAwaited(occurrence);
     }
     if (refId === medicine.id) {
       return medicine.isActive && medicine.stock <= medicine.fields.threshold;
@@ -164,8 +168,8 @@ export class FamilyModel {
   }
 
   private listEventReminders(occurrence: Occurrence): Reminder[] {
-    const { start, duration, offsets, isDone } = occurrence;
-    if (isDone || getDay(start + duration - 1) < this.clock.today - 1) {
+    const { start, duration, offsets } = occurrence;
+    if (!isAwaited(occurrence) || getDay(start + duration - 1) < this.clock.today - 1) {
       return [];
     }
     const refId = getOccurrenceId(occurrence);
