@@ -9,6 +9,8 @@ import { DateTimeSheet } from './DateTimeSheet';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 
+jest.useFakeTimers();
+
 const INITIAL_DATE = '2027-03-01T09:00';
 
 const PickupSheet = ({ hasChanges = false }) => {
