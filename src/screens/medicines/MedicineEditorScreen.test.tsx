@@ -111,6 +111,19 @@ test('a seven-day course ends on its seventh day', async () => {
   expect(getMedicine()).toMatchObject({ startDate: '2027-03-01', endDate: '2027-03-07' });
 });
 
+test('a seven-day course keeps its length when it starts later', async () => {
+  const { press, getMedicine } = await openNewMedicine();
+  fillFields(REQUIRED_TEXTS);
+  await press('7 days', 'checkbox');
+
+  await press('Starts, Today');
+  fireEvent.changeText(screen.getByTestId('dateTimePicker'), '2027-03-02T12:00');
+  await press('Done');
+  await press('Save medicine');
+
+  expect(getMedicine()).toMatchObject({ startDate: '2027-03-02', endDate: '2027-03-08' });
+});
+
 test('a double tap on Save adds one medicine', async () => {
   const { phone, settle } = await openNewMedicine();
   fillFields(REQUIRED_TEXTS);

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectToday } from '../../../features/clock/clockSlice';
 import { formatDay } from '../../../features/localisation/formatDay';
-import { joinDetails } from '../../../features/medicines/describeMedicine';
 import { useAppSelector } from '../../../features/store/hooks';
+import { joinDetails } from '../../../shared/lib/joinDetails';
 import { SPACING } from '../../../shared/theme/tokens';
 import { addDaysToDate, countDaysBetween, type LocalDate } from '../../../shared/time/localDate';
 import { getDatePart, joinDateAndTime } from '../../../shared/time/localDateTime';
@@ -33,9 +33,17 @@ export const CourseCard = (): ReactElement => {
   const [openSheet, setOpenSheet] = useState<'start' | 'end' | null>(null);
   const dayCount = end.value ? countDaysBetween(start.value, end.value) + 1 : 0;
 
-  const changeDate = (field: typeof start | typeof end, date: LocalDate | null): void => {
-    field.onChange(date);
+  const changeEndDate = (date: LocalDate | null): void => {
+    end.onChange(date);
     trigger('endDate');
+  };
+
+  // A selected course length survives a new start date, so that the course is not cut short.
+  const changeStartDate = (date: LocalDate): void => {
+    start.onChange(date);
+    changeEndDate(
+      COURSE_DAY_COUNTS.includes(dayCount) ? addDaysToDate(date, dayCount - 1) : end.value,
+    );
   };
 
   return (
@@ -69,7 +77,7 @@ export const CourseCard = (): ReactElement => {
               label={t('editor.courseDays', { count })}
               isSelected={count === dayCount}
               onPress={() =>
-                changeDate(end, count === dayCount ? null : addDaysToDate(start.value, count - 1))
+                changeEndDate(count === dayCount ? null : addDaysToDate(start.value, count - 1))
               }
             />
           ))}
@@ -81,7 +89,7 @@ export const CourseCard = (): ReactElement => {
         title={t('editor.startDate')}
         mode="date"
         value={joinDateAndTime(start.value, NOON)}
-        onConfirm={dateTime => changeDate(start, getDatePart(dateTime))}
+        onConfirm={dateTime => changeStartDate(getDatePart(dateTime))}
       />
       <DateTimeSheet
         isOpen={openSheet === 'end'}
@@ -89,8 +97,8 @@ export const CourseCard = (): ReactElement => {
         title={t('editor.endDate')}
         mode="date"
         value={joinDateAndTime(end.value ?? start.value, NOON)}
-        onConfirm={dateTime => changeDate(end, getDatePart(dateTime))}
-        secondaryAction={{ label: t('editor.noEndDate'), onPress: () => changeDate(end, null) }}
+        onConfirm={dateTime => changeEndDate(getDatePart(dateTime))}
+        secondaryAction={{ label: t('editor.noEndDate'), onPress: () => changeEndDate(null) }}
       />
     </Card>
   );
