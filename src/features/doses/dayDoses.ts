@@ -33,7 +33,7 @@ export type DoseProgress = {
 const STABLE_LIST_OPTIONS = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
 /** Every group except `completed` accepts Take and Skip. */
-export const getDoseGroup = (dose: DoseLog, medicine: Medicine, now: LocalDateTime): DoseGroup => {
+const getDoseGroup = (dose: DoseLog, medicine: Medicine, now: LocalDateTime): DoseGroup => {
   if (!isDoseOpen(dose, medicine, now)) {
     return 'completed';
   }

@@ -9,12 +9,12 @@ import { RADIUS, SIZES, SPACING } from '../../shared/theme/tokens';
 import { Text } from '../../shared/ui/Text';
 import { DoseStateIcon } from './DoseStateIcon';
 
-type AnswerFeedbackProps = { state: DoseState };
+type AnswerFeedbackProps = { state: DoseState; isCompact: boolean };
 
 const CHECK_SPRING = { duration: 400, dampingRatio: 0.5 };
 
 /** Replaces Take and Skip for a moment, so that the second tap of a double tap presses nothing. */
-export const AnswerFeedback = ({ state }: AnswerFeedbackProps): ReactElement => {
+export const AnswerFeedback = ({ state, isCompact }: AnswerFeedbackProps): ReactElement => {
   const { t } = useTranslation('doses');
   const styles = useStyles();
   const scale = useSharedValue(0);
@@ -27,9 +27,11 @@ export const AnswerFeedback = ({ state }: AnswerFeedbackProps): ReactElement => 
       <Animated.View style={checkStyle}>
         <DoseStateIcon state={state} />
       </Animated.View>
-      <Text variant="subheading" tone={isTaken ? 'success' : 'secondary'}>
-        {t(isTaken ? 'states.taken' : 'states.skipped')}
-      </Text>
+      {!isCompact && (
+        <Text variant="subheading" tone={isTaken ? 'success' : 'secondary'}>
+          {t(isTaken ? 'states.taken' : 'states.skipped')}
+        </Text>
+      )}
     </View>
   );
 };

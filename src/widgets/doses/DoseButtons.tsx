@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +13,7 @@ import { useAppDispatch } from '../../features/store/hooks';
 import { getTimePart } from '../../shared/time/localDateTime';
 import { useFormatTime } from '../../shared/time/useFormatTime';
 import { Button } from '../../shared/ui/Button';
+import { AnswerTile } from './AnswerTile';
 import { EarlyDoseDialog } from './EarlyDoseDialog';
 import { useDescribeTakenDose } from './useDescribeTakenDose';
 
@@ -20,10 +22,16 @@ type DoseButtonsProps = {
   medicine: Medicine;
   /** A dose that is not due has quieter buttons. */
   isDue: boolean;
+  isCompact: boolean;
 };
 
 /** Skip and Take, with the question that Take asks when the medicine was taken recently. */
-export const DoseButtons = ({ dose, medicine, isDue }: DoseButtonsProps): ReactElement => {
+export const DoseButtons = ({
+  dose,
+  medicine,
+  isDue,
+  isCompact,
+}: DoseButtonsProps): ReactElement => {
   const { t } = useTranslation('doses');
   const dispatch = useAppDispatch();
   const describeTakenDose = useDescribeTakenDose();
@@ -41,25 +49,41 @@ export const DoseButtons = ({ dose, medicine, isDue }: DoseButtonsProps): ReactE
     }
   };
 
+  const skipProps = {
+    label: t('skip'),
+    'aria-label': t('skipLabel', subject),
+    onPress: () => dispatch(answerDose(dose.id, 'skipped')),
+  };
+  const takeProps = {
+    label: t('take'),
+    'aria-label': t('takeLabel', subject),
+    icon: Check,
+    onPress: takeDose,
+  };
+
   return (
     <>
-      <Button
-        label={t('skip')}
-        aria-label={t('skipLabel', subject)}
-        variant={isDue ? 'secondary' : 'outlined'}
-        isCompact
-        onPress={() => dispatch(answerDose(dose.id, 'skipped'))}
-        style={styles.button}
-      />
-      <Button
-        label={t('take')}
-        aria-label={t('takeLabel', subject)}
-        variant={isDue ? 'primary' : 'outlined'}
-        icon={Check}
-        isCompact
-        onPress={takeDose}
-        style={styles.button}
-      />
+      {isCompact ? (
+        <>
+          <AnswerTile {...skipProps} icon={Minus} tone="secondary" />
+          <AnswerTile {...takeProps} tone="accent" />
+        </>
+      ) : (
+        <>
+          <Button
+            {...skipProps}
+            variant={isDue ? 'secondary' : 'outlined'}
+            isCompact
+            style={styles.button}
+          />
+          <Button
+            {...takeProps}
+            variant={isDue ? 'primary' : 'outlined'}
+            isCompact
+            style={styles.button}
+          />
+        </>
+      )}
       <EarlyDoseDialog
         title={t('doubleDose.title')}
         message={

@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { selectNowDateTime, selectToday } from '../../features/clock/clockSlice';
-import { getDoseGroup } from '../../features/doses/dayDoses';
+import { isAnswered, isDoseOpen } from '../../features/doses/doseLog';
 import type { DoseLog } from '../../features/doses/doseLogSchema';
 import { formatAmount } from '../../features/localisation/formatAmount';
 import { formatDay } from '../../features/localisation/formatDay';
-import { joinDetails } from '../../features/medicines/describeMedicine';
 import type { Medicine } from '../../features/medicines/medicineSchema';
 import { selectMedicine } from '../../features/medicines/medicineSelectors';
 import { selectCanLogDoses } from '../../features/members/memberSelectors';
 import { useMemberName } from '../../features/members/useMemberName';
 import { useAppSelector } from '../../features/store/hooks';
+import { joinDetails } from '../../shared/lib/joinDetails';
 import { useDelayedValue } from '../../shared/lib/useDelayedValue';
+import { SIZES, SPACING } from '../../shared/theme/tokens';
 import { getDatePart, getTimePart } from '../../shared/time/localDateTime';
 import { useFormatTime } from '../../shared/time/useFormatTime';
 import { AgendaRow } from '../../shared/ui/AgendaRow';
@@ -36,6 +38,9 @@ type DoseRowProps = {
 /** Longer notes stay on the medicine's own screen. */
 const MAX_NOTE_LENGTH = 48;
 
+/** In a narrower window, buttons beside the text would break a medicine's name mid-word. */
+const MIN_COMPACT_WINDOW_WIDTH = 360;
+
 const getShortNote = ({ notes }: Medicine): string | undefined =>
   notes && notes.length <= MAX_NOTE_LENGTH && !notes.includes('\n') ? notes : undefined;
 
@@ -49,6 +54,7 @@ const MedicineDoseRow = ({
   const navigation = useNavigation();
   const formatTime = useFormatTime();
   const isLargeText = useIsLargeText();
+  const windowWidth = useWindowDimensions().width;
   const status = useDoseStatus(dose);
   const memberName = useMemberName(medicine.memberId);
   const today = useAppSelector(selectToday);
@@ -56,46 +62,53 @@ const MedicineDoseRow = ({
   const canLogDoses = useAppSelector(state => selectCanLogDoses(state, medicine));
 
   const date = getDatePart(dose.scheduledAt);
-  const group = getDoseGroup(dose, medicine, now);
-  const isOpen = group !== 'completed';
+  const isDue = dose.scheduledAt <= now;
+  const isOpen = isDoseOpen(dose, medicine, now);
   const hasButtons = isOpen && canLogDoses && date <= today;
   const hadButtons = useDelayedValue(hasButtons, ANSWER_FEEDBACK_MS);
+  // A row that has just been answered keeps its content, and so its height.
+  const isJustAnswered = hadButtons && isAnswered(dose);
+  const isShownOpen = isOpen || isJustAnswered;
+  const hasRoomBeside = windowWidth >= MIN_COMPACT_WINDOW_WIDTH && !isLargeText;
+  const isCompact = (hasButtons || isJustAnswered) && !isDue && hasRoomBeside;
 
-  const renderFooter = (): ReactNode => {
-    if (hasButtons) {
-      return <DoseButtons dose={dose} medicine={medicine} isDue={group !== 'later'} />;
-    }
-    const isJustAnswered = hadButtons && (dose.state === 'taken' || dose.state === 'skipped');
-    return isJustAnswered && <AnswerFeedback state={dose.state} />;
-  };
-
+  const controls = hasButtons ? (
+    <DoseButtons dose={dose} medicine={medicine} isDue={isDue} isCompact={isCompact} />
+  ) : (
+    isJustAnswered && <AnswerFeedback state={dose.state} isCompact={isCompact} />
+  );
+  const tile = !isLargeText && !isCompact && <MedicineTile medicine={medicine} />;
   const otherDay =
     shouldNameDay && date !== today && t('otherDay', { day: formatDay(date, today, 'inline') });
-  // A row that has just been answered keeps its content, and so its height.
-  const looksOpen = isOpen || hadButtons;
-  const tile = !isLargeText && <MedicineTile medicine={medicine} />;
 
   return (
-    <AgendaRow
-      time={formatTime(getTimePart(dose.scheduledAt))}
-      status={status.text}
-      statusTone={status.tone}
-      title={t('title', { medicine: medicine.name, amount: formatAmount(dose.amount, dose.unit) })}
-      subtitle={joinDetails(
-        memberName,
-        dose.state !== 'pending' && otherDay,
-        dose.isAsNeeded && t('asNeeded.tag'),
-        looksOpen && getShortNote(medicine),
-      )}
-      trailing={looksOpen ? tile : <DoseStateIcon state={dose.state} />}
-      footer={renderFooter()}
-      onPress={
-        isPressable
-          ? () => navigation.navigate('MedicineDetail', { medicineId: medicine.id })
-          : undefined
-      }
-      testID={`dose.${dose.id}`}
-    />
+    <View style={styles.row} testID={`dose.${dose.id}`}>
+      <View style={styles.summary}>
+        <AgendaRow
+          time={formatTime(getTimePart(dose.scheduledAt))}
+          status={status.text}
+          statusTone={status.tone}
+          title={t('title', {
+            medicine: medicine.name,
+            amount: formatAmount(dose.amount, dose.unit),
+          })}
+          subtitle={joinDetails(
+            memberName,
+            dose.state !== 'pending' && otherDay,
+            dose.isAsNeeded && t('asNeeded.tag'),
+            isShownOpen && getShortNote(medicine),
+          )}
+          trailing={isShownOpen ? tile : <DoseStateIcon state={dose.state} />}
+          footer={!isCompact && controls}
+          onPress={
+            isPressable
+              ? () => navigation.navigate('MedicineDetail', { medicineId: medicine.id })
+              : undefined
+          }
+        />
+      </View>
+      {isCompact && <View style={styles.compactControls}>{controls}</View>}
+    </View>
   );
 };
 
@@ -103,4 +116,14 @@ const MedicineDoseRow = ({
 export const DoseRow = memo((props: DoseRowProps): ReactElement | null => {
   const medicine = useAppSelector(state => selectMedicine(state, props.dose.medicineId));
   return medicine ? <MedicineDoseRow {...props} medicine={medicine} /> : null;
+});
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row' },
+  summary: { flex: 1 },
+  compactControls: {
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    width: 2 * SIZES.touchTarget + SPACING.xs,
+  },
 });
