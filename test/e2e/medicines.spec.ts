@@ -154,6 +154,17 @@ test('a tap on a heatmap cell shows that day', async ({ app, page }) => {
   await expect(page.getByTestId('heatmap.selectedDay')).toHaveText('Wed 6 Jan2 taken');
 });
 
+test('scrolling the dose log reaches the first dose', async ({ app, page }) => {
+  await app.open();
+  await app.openTab('Medicines');
+  await app.press(/^Fluticasone 50/);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.getByTestId('doseLog.2026-10-20T09:30')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});
+
 test('a low-stock alert leads to a pickup that refills the stock', async ({ app, page }) => {
   const texts = { 'Each dose': '1', Stock: '6', 'Low-stock alert at': '5' };
   await addMedicine(app, page, { name: 'Cetirizine', choices: [], texts });

@@ -8,7 +8,7 @@ import { countDosesByDay, type DayCounts } from './adherence';
 import type { DoseLog } from './doseLogSchema';
 
 /** One medicine's part of a month. `loggedDoses` is newest first, and `days` oldest first. */
-type MonthHistory = { loggedDoses: DoseLog[]; days: DayCounts[] };
+export type MonthHistory = { loggedDoses: DoseLog[]; days: DayCounts[] };
 
 /** A change replaces only its own month's array, so every other month keeps its cached result. */
 const summariseMonth = weakMapMemoize((monthDoses: DoseLog[], medicineId: string): MonthHistory => {

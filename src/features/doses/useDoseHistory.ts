@@ -1,36 +1,32 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { getMonth, type LocalDate } from '../../shared/time/localDate';
-import { selectToday } from '../clock/clockSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import type { DayCounts } from './adherence';
-import { listLoggedDoses, selectLatestUnloadedMonth, selectMonthHistories } from './doseHistory';
-import type { DoseLog } from './doseLogSchema';
+import { type MonthHistory, selectLatestUnloadedMonth, selectMonthHistories } from './doseHistory';
 import { loadDoseHistory } from './loadDoseHistory';
 
 export type DoseHistory = {
-  /** Newest first. */
-  loggedDoses: DoseLog[];
   /** Oldest first. */
-  days: DayCounts[];
-  /** Whether every day from `recentFrom` on is in `days`. */
-  hasRecentDays: boolean;
+  months: MonthHistory[];
+  /** Whether every month from `recentFrom` on is in `months`. */
+  hasRecentMonths: boolean;
   /** Only a `complete` history gives true streaks. */
   status: 'loading' | 'failed' | 'complete';
-  retry: () => void;
 };
 
 /**
  * Loads a medicine's whole history. The months before `recentFrom` appear together at the end, so
  * that ten years cause one more render and not one for each month.
  */
-export const useDoseHistory = (medicineId: string, recentFrom: LocalDate): DoseHistory => {
+export const useDoseHistory = (
+  medicineId: string,
+  recentFrom: LocalDate,
+): DoseHistory & { retryLoading: () => void } => {
   const dispatch = useAppDispatch();
-  const today = useAppSelector(selectToday);
   const firstRecentMonth = getMonth(recentFrom);
   const isComplete = useAppSelector(state => selectLatestUnloadedMonth(state) === '');
-  const hasRecentDays = useAppSelector(
+  const hasRecentMonths = useAppSelector(
     state => selectLatestUnloadedMonth(state) < firstRecentMonth,
   );
   const months = useAppSelector(
@@ -45,12 +41,11 @@ export const useDoseHistory = (medicineId: string, recentFrom: LocalDate): DoseH
     }
   }, [dispatch, hasFailed, isComplete]);
 
-  const unfinishedStatus = hasFailed ? 'failed' : 'loading';
+  const incompleteStatus = hasFailed ? 'failed' : 'loading';
   return {
-    loggedDoses: useMemo(() => listLoggedDoses(months, today), [months, today]),
-    days: useMemo(() => months.flatMap(month => month.days), [months]),
-    hasRecentDays,
-    status: isComplete ? 'complete' : unfinishedStatus,
-    retry: useCallback(() => setHasFailed(false), []),
+    months,
+    hasRecentMonths,
+    status: isComplete ? 'complete' : incompleteStatus,
+    retryLoading: () => setHasFailed(false),
   };
 };

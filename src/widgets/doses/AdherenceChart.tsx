@@ -20,6 +20,8 @@ type AdherenceChartProps = { days: DayCounts[]; range: DateRange };
 
 const BAR_HEIGHT = 84;
 const BAR_TO_COLUMN_RATIO = 0.5;
+/** A period without doses is a short bar, so that it differs from one with every dose missed. */
+const NO_DOSES_BAR_PERCENT = 5;
 const MAX_LABEL_COUNT = 7;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
@@ -85,7 +87,10 @@ export const AdherenceChart = ({ days, range }: AdherenceChartProps): ReactEleme
             stackData={bars.map(({ percent }) => ({
               stacks: [
                 { value: percent ?? 0, color: heatmapLevels[4] },
-                { value: 100 - (percent ?? 0), color: colours.border },
+                {
+                  value: percent === null ? NO_DOSES_BAR_PERCENT : 100 - percent,
+                  color: colours.border,
+                },
               ],
             }))}
             maxValue={100}

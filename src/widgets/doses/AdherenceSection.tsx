@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,18 +18,25 @@ import { AdherenceChart } from './AdherenceChart';
 import { AdherenceStats } from './AdherenceStats';
 import { HeatmapCard } from './HeatmapCard';
 
-type AdherenceSectionProps = Pick<DoseHistory, 'days' | 'hasRecentDays' | 'status'> & {
+type AdherenceSectionProps = DoseHistory & {
   heatmapFrom: LocalDate;
   today: LocalDate;
 };
 
-/** Streaks, the heatmap and the weekly chart. Each appears only once its history is loaded. */
-export const AdherenceSection = memo(
-  ({ days, hasRecentDays, status, heatmapFrom, today }: AdherenceSectionProps): ReactElement => {
+const AdherenceCards = memo(
+  ({
+    months,
+    hasRecentMonths,
+    status,
+    heatmapFrom,
+    today,
+  }: AdherenceSectionProps): ReactElement => {
     const { t } = useTranslation('doses');
+    const days = months.flatMap(month => month.days);
     const range = getTrailingRange(today, ADHERENCE_DAY_COUNT);
-    const counts = sumCounts(days, range);
-    const percent = hasRecentDays ? getAdherencePercent(counts) : undefined;
+    const recentDays = days.filter(({ date }) => date >= heatmapFrom);
+    const counts = sumCounts(recentDays, range);
+    const percent = hasRecentMonths ? getAdherencePercent(counts) : undefined;
     return (
       <>
         <AdherenceStats
@@ -37,7 +44,9 @@ export const AdherenceSection = memo(
           percent={percent}
           isLoading={status === 'loading'}
         />
-        {hasRecentDays && <HeatmapCard days={days} range={{ from: heatmapFrom, to: today }} />}
+        {hasRecentMonths && (
+          <HeatmapCard days={recentDays} range={{ from: heatmapFrom, to: today }} />
+        )}
         {typeof percent === 'number' && (
           <Card>
             <View>
@@ -50,10 +59,18 @@ export const AdherenceSection = memo(
                 })}
               </Text>
             </View>
-            <AdherenceChart days={days} range={range} />
+            <AdherenceChart days={recentDays} range={range} />
           </Card>
         )}
       </>
     );
   },
+);
+
+/**
+ * Streaks, the heatmap and the weekly chart, each once its history is loaded. They render after the
+ * feedback of a Take. The dose log cannot be deferred too: FlashList mutates its state in render.
+ */
+export const AdherenceSection = memo(
+  (props: AdherenceSectionProps): ReactElement => <AdherenceCards {...useDeferredValue(props)} />,
 );

@@ -35,18 +35,18 @@ const Stat = ({ icon, tone, label, value, isLoading }: StatProps): ReactElement 
   const { t } = useTranslation(['doses', 'common']);
   const styles = useStyles();
   const { colours } = useTheme();
-  const isWaiting = value === undefined && isLoading;
+  const isValueLoading = value === undefined && isLoading;
   const text = value ?? t('noValue');
   return (
     <View
       accessible
       role="group"
-      aria-label={joinLabels(label, isWaiting ? t('common:loading') : text)}
+      aria-label={joinLabels(label, isValueLoading ? t('common:loading') : text)}
       style={styles.stat}
     >
       <View style={styles.value}>
         <Icon icon={icon} tone={tone} size={18} />
-        {isWaiting ? (
+        {isValueLoading ? (
           <ActivityIndicator aria-hidden color={colours.iconDecorative} />
         ) : (
           <Text variant="title" style={styles.figure}>

@@ -1,37 +1,54 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { listLoggedDoses } from '../../features/doses/doseHistory';
 import type { DoseLog } from '../../features/doses/doseLogSchema';
 import type { DoseHistory } from '../../features/doses/useDoseHistory';
 import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '../../shared/theme/tokens';
+import type { LocalDate } from '../../shared/time/localDate';
 import { LoadingState } from '../../shared/ui/LoadingState';
 import { SCREEN_CONTENT_STYLE } from '../../shared/ui/ScreenBody';
 import { Text } from '../../shared/ui/Text';
 import { DoseLogRow } from './DoseLogRow';
 
-type DoseLogListProps = {
-  history: DoseHistory;
+type DoseLogListProps = Pick<DoseHistory, 'months' | 'status'> & {
+  today: LocalDate;
   /** Makes each row pressable. It must keep its identity between renders. */
   onCorrect?: (dose: DoseLog) => void;
   /** The cards above the log, which scroll with it. */
   children: ReactNode;
 };
 
+/** A new dose shifts every row, so the list holds only the pages that scrolling has reached. */
+const PAGE_DOSE_COUNT = 100;
+
 const getDoseKey = ({ id }: DoseLog): string => id;
 
 /** A new dose is added at the top, and must not scroll the cards above it away. */
 const SCROLL_ANCHORING = { disabled: true };
 
-export const DoseLogList = ({ history, onCorrect, children }: DoseLogListProps): ReactElement => {
+export const DoseLogList = ({
+  months,
+  status,
+  today,
+  onCorrect,
+  children,
+}: DoseLogListProps): ReactElement => {
   const { t } = useTranslation('doses');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { loggedDoses, status } = history;
+  const [maxDoseCount, setMaxDoseCount] = useState(PAGE_DOSE_COUNT);
+  const loggedDoses = useMemo(
+    () => listLoggedDoses(months, today).slice(0, maxDoseCount),
+    [maxDoseCount, months, today],
+  );
   const hasDoses = loggedDoses.length > 0;
+
+  const addPage = (): void => setMaxDoseCount(loggedDoses.length + PAGE_DOSE_COUNT);
 
   const renderDose = useCallback<ListRenderItem<DoseLog>>(
     ({ item }) => <DoseLogRow dose={item} onPress={onCorrect} />,
@@ -41,7 +58,7 @@ export const DoseLogList = ({ history, onCorrect, children }: DoseLogListProps):
   const header = (
     <View style={styles.header}>
       {children}
-      <View style={styles.cap}>
+      <View style={styles.titleBar}>
         <Text variant="bodyStrong" isCentred isHeader style={styles.title}>
           {t('log.title')}
           {hasDoses && onCorrect && <Text tone="secondary"> · {t('log.correctionHint')}</Text>}
@@ -77,6 +94,8 @@ export const DoseLogList = ({ history, onCorrect, children }: DoseLogListProps):
       data={loggedDoses}
       renderItem={renderDose}
       keyExtractor={getDoseKey}
+      onEndReached={addPage}
+      onEndReachedThreshold={2}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
@@ -91,7 +110,7 @@ const useStyles = createThemedStyles(({ colours }) => {
   return {
     content: { paddingHorizontal: SCREEN_GUTTER },
     header: { gap: SCREEN_CONTENT_STYLE.gap },
-    cap: { ...roundedTop, backgroundColor: colours.inputBackground },
+    titleBar: { ...roundedTop, backgroundColor: colours.inputBackground },
     title: { paddingHorizontal: SPACING.lg, paddingVertical: 9 },
     cardTop: {
       ...roundedTop,

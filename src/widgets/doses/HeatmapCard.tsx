@@ -18,7 +18,9 @@ import {
 } from '../../shared/time/localDate';
 import { Card } from '../../shared/ui/Card';
 import { IconButton } from '../../shared/ui/IconButton';
+import { joinLabels } from '../../shared/ui/joinLabels';
 import { Text } from '../../shared/ui/Text';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { getLevelColour, HeatmapGrid } from './HeatmapGrid';
 
 type HeatmapCardProps = {
@@ -65,9 +67,7 @@ export const HeatmapCard = ({ days, range }: HeatmapCardProps): ReactElement => 
   const today = range.to;
   const selectedDate = chosenDate ?? today;
 
-  const daysByDate = new Map(
-    days.filter(({ date }) => date >= range.from).map(day => [day.date, day]),
-  );
+  const daysByDate = new Map(days.map(day => [day.date, day]));
   const cells = listDates(range).map(date => ({
     date,
     level: getHeatmapLevel(daysByDate.get(date), today),
@@ -75,6 +75,11 @@ export const HeatmapCard = ({ days, range }: HeatmapCardProps): ReactElement => 
   const countCells = (...levels: HeatmapLevel[]): number =>
     cells.filter(({ level }) => levels.includes(level)).length;
   const selectedDay = daysByDate.get(selectedDate);
+  const dayText = formatDay(selectedDate, today);
+  const countsText = selectedDay
+    ? describeCounts(selectedDay, ['taken', 'skipped', 'missed', 'pending'])
+    : t('heatmap.noDoses');
+  useAnnouncement(chosenDate && joinLabels(dayText, countsText));
 
   return (
     <Card>
@@ -102,12 +107,10 @@ export const HeatmapCard = ({ days, range }: HeatmapCardProps): ReactElement => 
         />
         <View accessible aria-live="polite" style={styles.dayTexts} testID="heatmap.selectedDay">
           <Text variant="bodyStrong" isCentred>
-            {formatDay(selectedDate, today)}
+            {dayText}
           </Text>
           <Text variant="secondary" tone="secondary" isCentred>
-            {selectedDay
-              ? describeCounts(selectedDay, ['taken', 'skipped', 'missed', 'pending'])
-              : t('heatmap.noDoses')}
+            {countsText}
           </Text>
         </View>
         <IconButton
