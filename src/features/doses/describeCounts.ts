@@ -1,5 +1,5 @@
+import { joinDetails } from '../../shared/lib/joinDetails';
 import { i18n } from '../localisation/i18n';
-import { joinDetails } from '../medicines/describeMedicine';
 import type { DoseCounts } from './adherence';
 import type { DoseState } from './doseLogSchema';
 

@@ -15,7 +15,7 @@ export type AsNeededSummary = {
 };
 
 /** Lists the taken doses among `doses`, the most recently taken last. */
-export const listTakenDoses = (doses: DoseLog[]): TakenDose[] =>
+const listTakenDoses = (doses: DoseLog[]): TakenDose[] =>
   sortBy(
     doses.flatMap(dose =>
       dose.state === 'taken' && dose.actedAt ? { dose, takenAtMs: Date.parse(dose.actedAt) } : [],

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../shared/lib/joinDetails';
 import { formatQuantity } from '../../shared/lib/quantity';
 import { formatWeekday } from '../../shared/time/format';
 import { DAYS_PER_WEEK, listWeekdays, MONDAY } from '../../shared/time/localDate';
@@ -7,10 +8,6 @@ import { i18n } from '../localisation/i18n';
 import type { Medicine, Schedule } from './medicineSchema';
 
 const t = i18n.getFixedT(null, 'medicines');
-
-/** Joins the parts of a secondary line, leaving out absent ones. */
-export const joinDetails = (...details: (string | null | undefined | false)[]): string =>
-  details.filter(Boolean).join(' · ');
 
 /** Returns "Fluticasone 50 mcg". */
 export const formatMedicineName = ({ name, strength }: Medicine): string =>

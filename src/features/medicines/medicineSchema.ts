@@ -21,9 +21,8 @@ import { i18n } from '../localisation/i18n';
 export const MEDICINE_FORMS = ['tablet', 'liquid', 'inhaler', 'injection', 'other'] as const;
 export const MEDICINE_STATUSES = ['active', 'paused', 'discontinued'] as const;
 export const MAX_TIMES_PER_DAY = 6;
-export const MAX_MINIMUM_INTERVAL_HOURS = 168;
 
-export const doseUnitSchema = createRequiredTextSchema(20, i18n.t('errors:field.doseUnit'));
+const MAX_MINIMUM_INTERVAL_HOURS = 168;
 
 export const scheduleSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('daily') }),
@@ -56,7 +55,7 @@ export const medicineFieldsSchema = z.object({
   strength: createOptionalTextSchema(40).default(null),
   form: z.enum(MEDICINE_FORMS),
   doseAmount: positiveQuantitySchema,
-  doseUnit: doseUnitSchema,
+  doseUnit: createRequiredTextSchema(20, i18n.t('errors:field.doseUnit')),
   schedule: scheduleSchema,
   /** Ascending. An as-needed medicine has none. */
   times: z

@@ -6,7 +6,7 @@ import { getDoseDate, isAsNeeded } from './schedule';
 /** Keeps the depletion date within four-digit years. */
 const MAX_DOSE_DAY_COUNT = 9999;
 
-export type Supply = {
+type Supply = {
   daysLeft: number;
   /** The first dose date that the stock cannot cover in full, or null if the course ends first. */
   depletionDate: LocalDate | null;

@@ -1,6 +1,6 @@
+import { joinDetails } from '../../shared/lib/joinDetails';
 import { getYear, type LocalDate } from '../../shared/time/localDate';
 import { i18n } from '../localisation/i18n';
-import { joinDetails } from '../medicines/describeMedicine';
 import type { Member } from './memberSchema';
 
 const t = i18n.getFixedT(null, 'family');

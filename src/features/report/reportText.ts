@@ -1,3 +1,4 @@
+import { joinDetails } from '../../shared/lib/joinDetails';
 import { groupBy } from '../../shared/lib/records';
 import { formatDate } from '../../shared/time/format';
 import type { DateRange } from '../../shared/time/localDate';
@@ -10,7 +11,6 @@ import {
   describeLimits,
   describeSchedule,
   formatMedicineName,
-  joinDetails,
 } from '../medicines/describeMedicine';
 import { isAsNeeded } from '../medicines/schedule';
 import type { Member } from '../members/memberSchema';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../features/medicines/describeMedicine';
 import type { Medicine } from '../../features/medicines/medicineSchema';
 import { useMemberName } from '../../features/members/useMemberName';
+import { joinDetails } from '../../shared/lib/joinDetails';
 import { Sheet, type SheetProps } from '../../shared/ui/Sheet';
 import { MedicineTile } from './MedicineTile';
 

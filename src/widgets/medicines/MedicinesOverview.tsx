@@ -32,7 +32,9 @@ export const MedicinesOverview = (): ReactElement => {
   const medicines = useAppSelector(selectMedicines);
   const doses = useAppSelector(selectTodayDoses);
 
-  const loggableIds = medicines.filter(each => canLogDoses(activeMember, each)).map(({ id }) => id);
+  const loggableIds = medicines
+    .filter(medicine => canLogDoses(activeMember, medicine))
+    .map(({ id }) => id);
   const loggableDoses = doses.filter(({ medicineId }) => loggableIds.includes(medicineId));
   const otherDoses = doses.filter(({ medicineId }) => !loggableIds.includes(medicineId));
   const orderedMembers = canManageFamily(activeMember)
@@ -49,7 +51,7 @@ export const MedicinesOverview = (): ReactElement => {
       {/* The key skips the answer delay of `DoseList` when another member takes over. */}
       <ScrollView
         key={activeMember?.id}
-        style={styles.scroller}
+        style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
         <DoseProgressCard doses={loggableDoses} />
@@ -79,7 +81,7 @@ export const MedicinesOverview = (): ReactElement => {
 const useStyles = createThemedStyles(({ colours }) => ({
   // Stops short of the bottom edge, so that scrolling past the end shows the plain background.
   backdrop: { height: '65%', left: 0, position: 'absolute', right: 0, top: 0 },
-  scroller: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  scrollView: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs },
   panel: {
     ...SCREEN_CONTENT_STYLE,

@@ -17,7 +17,10 @@ type QuantityFieldProps<Values extends FieldValues, Output> = Pick<
   unit?: string;
 };
 
-/** A decimal pad has no slash or space, and only one separator, so it cannot type `1 1/2`. */
+/**
+ * A decimal pad has no slash, so it cannot type `1 1/2`. Android's phone pad has the point and the
+ * space, with the comma and the slash on its symbols page.
+ */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
 /** A form field for text that `quantityTextSchema` reads. */

@@ -1,10 +1,10 @@
 import { formatAmount } from '../../features/localisation/formatAmount';
 import { formatDay } from '../../features/localisation/formatDay';
 import { i18n } from '../../features/localisation/i18n';
-import { joinDetails } from '../../features/medicines/describeMedicine';
 import { getMedicinePhase, type MedicinePhase } from '../../features/medicines/medicinePhase';
 import type { Medicine } from '../../features/medicines/medicineSchema';
 import { getSupply, isLowStock } from '../../features/medicines/stock';
+import { joinDetails } from '../../shared/lib/joinDetails';
 import type { ThemeHue } from '../../shared/theme/themes';
 import type { LocalDate } from '../../shared/time/localDate';
 

@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { selectToday } from '../../../features/clock/clockSlice';
-import { describeSchedule, joinDetails } from '../../../features/medicines/describeMedicine';
+import { describeSchedule } from '../../../features/medicines/describeMedicine';
 import { getMedicinePhase } from '../../../features/medicines/medicinePhase';
 import type { Medicine } from '../../../features/medicines/medicineSchema';
 import { useMemberName } from '../../../features/members/useMemberName';
 import { useAppSelector } from '../../../features/store/hooks';
+import { joinDetails } from '../../../shared/lib/joinDetails';
 import { SPACING } from '../../../shared/theme/tokens';
 import { useFormatTime } from '../../../shared/time/useFormatTime';
 import { Banner } from '../../../shared/ui/Banner';
