@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,8 @@ type AdherenceSectionProps = DoseHistory & {
   today: LocalDate;
 };
 
-const AdherenceCards = memo(
+/** Streaks, the heatmap and the weekly chart. Each appears only once its history is loaded. */
+export const AdherenceSection = memo(
   ({
     months,
     hasRecentMonths,
@@ -65,12 +66,4 @@ const AdherenceCards = memo(
       </>
     );
   },
-);
-
-/**
- * Streaks, the heatmap and the weekly chart, each once its history is loaded. They render after the
- * feedback of a Take. The dose log cannot be deferred too: FlashList mutates its state in render.
- */
-export const AdherenceSection = memo(
-  (props: AdherenceSectionProps): ReactElement => <AdherenceCards {...useDeferredValue(props)} />,
 );
