@@ -1,7 +1,8 @@
+import { pickFile, readBackupFixture } from '../e2e/backupFiles';
 import { chooseMember, enterPin } from '../e2e/pinSteps';
 import { CREDENTIALS, WRONG_PIN } from '../fixtures/pins';
 import { buildEvent, buildMedicine, LEO, MAYA, SAM } from '../fixtures/records';
-import { test } from './fixtures';
+import { expect, test } from './fixtures';
 
 const LONGEST_NAME = 'Wilhelmina Featherstonehaugh-Montgomerie';
 
@@ -23,6 +24,13 @@ test('onboarding and PIN set-up', async ({ app, capture, page }) => {
   await capture('pin-recovery-code');
 });
 
+test('onboarding from a backup', async ({ app, capture, page }) => {
+  await app.open({ dataset: 'fresh' });
+  await pickFile(page, 'Restore from a backup', readBackupFixture());
+  await expect(page.getByText('Restore this backup?')).toBeVisible();
+  await capture('onboarding-restore');
+});
+
 test('a family of one', async ({ app, capture, page }) => {
   await app.open({ dataset: 'fresh', data: { members: [SAM] } });
   await app.openTab('Family');
@@ -33,6 +41,7 @@ test('a family of one', async ({ app, capture, page }) => {
   await capture('report-empty');
   await app.press('Back');
   await app.press('Edit Sam');
+  await page.getByText(/^The only parent/).scrollIntoViewIfNeeded();
   await capture('member-editor-last-parent');
   await app.press('Back');
   await app.press('Back');
@@ -73,13 +82,15 @@ test('the report for the doctor', async ({ app, capture, page }) => {
   await capture('report');
   await app.press('90 days', 'radio');
   await capture('report-90-days');
+  await page.getByText('From the doses that').scrollIntoViewIfNeeded();
+  await capture('report-as-needed');
   await app.press('Back');
   await app.press('Back');
   await app.press(/^Leo, Child/);
   await app.press('Doctor’s report');
   await app.press('7 days', 'radio');
   await page.getByText('From the doses that').scrollIntoViewIfNeeded();
-  await capture('report-as-needed');
+  await capture('report-7-days');
 });
 
 test('the member switcher and the PIN pad', async ({ app, capture, page }) => {

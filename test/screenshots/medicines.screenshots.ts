@@ -106,6 +106,16 @@ test('the editor', async ({ app, page, capture }) => {
   await capture('medicine-editor-discard');
 });
 
+test('the editor of an existing medicine', async ({ app, page, capture }) => {
+  await app.open();
+  await app.openTab('Medicines');
+  await app.press(/^Amoxicillin 250/);
+  await app.press('Edit medicine');
+  await capture('medicine-editor-edit');
+  await scrollToTop(page, 'Starts');
+  await capture('medicine-editor-stock');
+});
+
 test('the detail: history, correction and stock', async ({ app, page, capture }) => {
   await app.open({ localTime: '2027-01-12T11:00' });
   await app.openTab('Medicines');
