@@ -1,7 +1,7 @@
 import type { RootState } from '../../app/store';
 import type { PinAttempts } from '../device/deviceSchema';
 import type { Member } from '../members/memberSchema';
-import { selectActiveMember } from '../members/memberSelectors';
+import { selectActiveMember, selectCanManageFamily } from '../members/memberSelectors';
 import { NO_PIN_ATTEMPTS } from './pinLockout';
 
 export const selectPinAttempts = (state: RootState, memberId: string): PinAttempts =>
@@ -13,3 +13,6 @@ export const isPinRequired = (member: Member, activeMember: Member | undefined):
 
 export const selectIsPinRequired = (state: RootState, member: Member): boolean =>
   isPinRequired(member, selectActiveMember(state));
+
+export const selectShouldOfferPins = (state: RootState): boolean =>
+  state.device.shouldOfferPins && selectCanManageFamily(state);

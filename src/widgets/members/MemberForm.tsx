@@ -12,7 +12,8 @@ import {
   selectMembers,
 } from '../../features/members/memberSelectors';
 import { createMember, updateMember } from '../../features/members/memberThunks';
-import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
+import { selectShouldOfferPins } from '../../features/pins/pinSelectors';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../features/store/hooks';
 import { showToast } from '../../features/toasts/showToast';
 import { Button } from '../../shared/ui/Button';
 import { FormScreen } from '../../shared/ui/FormScreen';
@@ -31,6 +32,7 @@ type MemberFormProps = {
 export const MemberForm = ({ member, onSaved, onDeleted }: MemberFormProps): ReactElement => {
   const { t } = useTranslation('family');
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const today = useAppSelector(selectToday);
   const members = useAppSelector(selectMembers);
   const isActiveMember = useAppSelector(selectActiveMember)?.id === member?.id;
@@ -45,21 +47,27 @@ export const MemberForm = ({ member, onSaved, onDeleted }: MemberFormProps): Rea
     formState.isDirty || pinChange !== undefined,
   );
 
-  const save = handleSubmit(async input => {
+  const saveMember = handleSubmit(async input => {
     const { isOk } = await dispatch(
       member ? updateMember(member.id, input, pinChange) : createMember(input, pinChange),
     );
-    if (isOk) {
-      dispatch(showToast(t(member ? 'editor.saved' : 'editor.created', { name: input.name })));
-      allowLeaving();
-      onSaved();
+    if (!isOk) {
+      return;
     }
+    // A toast would cover the sheet that offers PINs.
+    if (!selectShouldOfferPins(store.getState())) {
+      dispatch(showToast(t(member ? 'editor.saved' : 'editor.created', { name: input.name })));
+    }
+    allowLeaving();
+    onSaved();
   });
 
   return (
     <FormScreen
       title={t(member ? 'editor.editTitle' : 'editor.createTitle')}
-      footer={<Button label={t('editor.save')} isLoading={formState.isSubmitting} onPress={save} />}
+      footer={
+        <Button label={t('editor.save')} isLoading={formState.isSubmitting} onPress={saveMember} />
+      }
     >
       <MemberFields control={control} isLastParent={isLastParent} isActiveMember={isActiveMember} />
       {role === 'parent' && (

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Member } from '../../features/members/memberSchema';
-import { selectCanManageFamily, selectMembers } from '../../features/members/memberSelectors';
+import { selectMembers } from '../../features/members/memberSelectors';
 import type { PinCredentials } from '../../features/pins/pinCredentials';
+import { selectShouldOfferPins } from '../../features/pins/pinSelectors';
 import { dismissPinOffer, setPin } from '../../features/pins/pinThunks';
 import { useAppDispatch, useAppSelector } from '../../features/store/hooks';
 import { Button } from '../../shared/ui/Button';
@@ -18,15 +19,13 @@ import { MemberRow } from './MemberRow';
 export const PinOfferPrompt = (): ReactElement => {
   const { t } = useTranslation(['pins', 'common']);
   const dispatch = useAppDispatch();
-  const shouldOffer = useAppSelector(
-    state => state.device.shouldOfferPins && selectCanManageFamily(state),
-  );
+  const shouldOffer = useAppSelector(selectShouldOfferPins);
   const parents = useAppSelector(selectMembers).filter(({ role }) => role === 'parent');
   const [selectedParent, setSelectedParent] = useState<Member | null>(null);
   // Keeps the sheet closed when the dismissal cannot be stored.
   const [isDismissalUnsaved, setIsDismissalUnsaved] = useState(false);
 
-  const dismiss = async (): Promise<void> => {
+  const dismissOffer = async (): Promise<void> => {
     setIsDismissalUnsaved(true);
     setIsDismissalUnsaved(!(await dispatch(dismissPinOffer())).isOk);
   };
@@ -62,10 +61,10 @@ export const PinOfferPrompt = (): ReactElement => {
     <>
       <Sheet
         isOpen={shouldOffer && !isDismissalUnsaved}
-        onClose={dismiss}
+        onClose={dismissOffer}
         title={t('offer.title')}
         subtitle={t('offer.subtitle')}
-        footer={<Button variant="secondary" label={closeLabel} onPress={dismiss} />}
+        footer={<Button variant="secondary" label={closeLabel} onPress={dismissOffer} />}
       >
         <View>{parents.map(renderParent)}</View>
       </Sheet>
