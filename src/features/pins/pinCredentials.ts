@@ -24,7 +24,7 @@ const pinCredentialsSchema = z.object({
 /** Plain text, which only components and thunk arguments hold. Never put it in an action. */
 export type PinCredentials = z.infer<typeof pinCredentialsSchema>;
 
-export type PinHashes = Pick<Member, 'pinHash' | 'recoveryCodeHash'>;
+type PinHashes = Pick<Member, 'pinHash' | 'recoveryCodeHash'>;
 
 /** Null `credentials` give the hashes of a member without a PIN. */
 export const hashCredentials = async (

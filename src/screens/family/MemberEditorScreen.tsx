@@ -22,10 +22,12 @@ export const MemberEditorScreen = ({
   }
 
   // When parents make themselves a child, the navigator has already removed this screen.
-  const leave = (): void => {
+  const leaveScreen = (): void => {
     if (navigation.isFocused()) {
       navigation.goBack();
     }
   };
-  return <MemberForm member={member} onSaved={leave} onDeleted={() => navigation.popToTop()} />;
+  return (
+    <MemberForm member={member} onSaved={leaveScreen} onDeleted={() => navigation.popToTop()} />
+  );
 };

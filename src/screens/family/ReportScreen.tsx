@@ -37,7 +37,7 @@ export const ReportScreen = ({ route }: RootScreenProps<'Report'>): ReactElement
     return <MissingMember />;
   }
 
-  const share = async (): Promise<void> => {
+  const openShareSheet = async (): Promise<void> => {
     setIsSharing(true);
     await dispatch(shareReport(memberId, dayCount));
     setIsSharing(false);
@@ -52,7 +52,7 @@ export const ReportScreen = ({ route }: RootScreenProps<'Report'>): ReactElement
           label={t('share')}
           isDisabled={!report?.medicines.length}
           isLoading={isSharing}
-          onPress={share}
+          onPress={openShareSheet}
         />
       }
     >

@@ -36,18 +36,18 @@ export const ParentConfirmationPrompt = (): ReactElement => {
   // A postponed prompt returns with a new action, another active member or a restart.
   const promptKey = JSON.stringify([activeMember?.id, actions]);
   const [postponedKey, setPostponedKey] = useState<string>();
-  const postpone = (): void => setPostponedKey(promptKey);
+  const postponePrompt = (): void => setPostponedKey(promptKey);
 
   return (
     <>
       <Sheet
         isOpen={actions.length > 0 && postponedKey !== promptKey && !isUnlocking}
-        onClose={postpone}
+        onClose={postponePrompt}
         title={t('deferred.title')}
         subtitle={t('deferred.subtitle')}
         footer={
           <>
-            <Button variant="secondary" label={t('deferred.later')} onPress={postpone} />
+            <Button variant="secondary" label={t('deferred.later')} onPress={postponePrompt} />
             <Button
               variant="danger"
               label={t('deferred.discard')}

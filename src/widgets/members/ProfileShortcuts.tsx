@@ -24,27 +24,27 @@ export const ProfileShortcuts = ({ memberId }: ProfileShortcutsProps): ReactElem
     {
       label: t('profile.shortcuts.event'),
       icon: CalendarPlus,
-      open: () => navigation.navigate('EventEditor', { mode: 'create', memberId }),
+      onPress: () => navigation.navigate('EventEditor', { mode: 'create', memberId }),
     },
     {
       label: t('profile.shortcuts.medicine'),
       icon: Pill,
-      open: () => navigation.navigate('MedicineEditor', { mode: 'create', memberId }),
+      onPress: () => navigation.navigate('MedicineEditor', { mode: 'create', memberId }),
     },
     {
       label: t('profile.shortcuts.report'),
       icon: FileText,
-      open: () => navigation.navigate('Report', { memberId }),
+      onPress: () => navigation.navigate('Report', { memberId }),
     },
   ];
 
   return (
     <View style={[styles.shortcuts, !isLargeText && styles.row]}>
-      {shortcuts.map(({ label, icon, open }) => (
+      {shortcuts.map(({ label, icon, onPress }) => (
         <ScalePressable
           key={label}
           aria-label={label}
-          onPress={open}
+          onPress={onPress}
           style={[styles.shortcut, isLargeText ? styles.wide : styles.narrow]}
         >
           <Icon icon={icon} tone="accent" />

@@ -29,10 +29,12 @@ export const FirstParentForm = (): ReactElement => {
   const [shouldSetPin, setShouldSetPin] = useState(false);
   const [isPinSetupOpen, setIsPinSetupOpen] = useState(false);
 
-  const save = async (credentials: PinCredentials | null): Promise<void> => {
+  const saveParent = async (credentials: PinCredentials | null): Promise<void> => {
     await dispatch(createFirstParent(getValues(), credentials));
   };
-  const submit = handleSubmit(() => (shouldSetPin ? setIsPinSetupOpen(true) : save(null)));
+  const submitForm = handleSubmit(() =>
+    shouldSetPin ? setIsPinSetupOpen(true) : saveParent(null),
+  );
 
   return (
     <>
@@ -56,12 +58,12 @@ export const FirstParentForm = (): ReactElement => {
         isOn={shouldSetPin}
         onChange={setShouldSetPin}
       />
-      <Button label={t('start')} isLoading={formState.isSubmitting} onPress={submit} />
+      <Button label={t('start')} isLoading={formState.isSubmitting} onPress={submitForm} />
       <PinSetupOverlay
         isOpen={isPinSetupOpen}
         onClose={() => setIsPinSetupOpen(false)}
         memberName={getValues('name').trim()}
-        onComplete={save}
+        onComplete={saveParent}
       />
     </>
   );

@@ -40,7 +40,7 @@ export const RecoveryCodeForm = ({
   });
   const isLocked = lockoutSeconds > 0 && !formState.isSubmitting;
 
-  const submit = handleSubmit(async ({ code }) => {
+  const submitCode = handleSubmit(async ({ code }) => {
     const result = await dispatch(checkRecoveryCode(memberId, code));
     if (result.isOk && result.value === 'accepted') {
       onAccepted(code);
@@ -64,12 +64,12 @@ export const RecoveryCodeForm = ({
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="done"
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={() => submitCode()}
         />
         {isLocked ? (
           <LockoutNotice remainingSeconds={lockoutSeconds} />
         ) : (
-          <Button label={t('continue')} isLoading={formState.isSubmitting} onPress={submit} />
+          <Button label={t('continue')} isLoading={formState.isSubmitting} onPress={submitCode} />
         )}
       </PinHeading>
       {!isLastParent && (

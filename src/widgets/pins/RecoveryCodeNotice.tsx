@@ -22,7 +22,7 @@ export const RecoveryCodeNotice = ({ code, onConfirm }: RecoveryCodeNoticeProps)
   const [isWritten, setIsWritten] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
 
-  const confirm = async (): Promise<void> => {
+  const confirmCode = async (): Promise<void> => {
     setIsSaving(true);
     await onConfirm();
     setIsSaving(false);
@@ -48,7 +48,7 @@ export const RecoveryCodeNotice = ({ code, onConfirm }: RecoveryCodeNoticeProps)
         label={t('continue')}
         isDisabled={!isWritten}
         isLoading={isSaving}
-        onPress={confirm}
+        onPress={confirmCode}
       />
     </>
   );

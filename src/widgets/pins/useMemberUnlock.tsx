@@ -61,29 +61,32 @@ export const useMemberUnlock = (
   const activeMember = useAppSelector(selectActiveMember);
   const [lockedMember, setLockedMember] = useState<Member | null>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const close = (): void => setLockedMember(null);
+  const closeOverlay = (): void => setLockedMember(null);
 
-  const submit = async (memberId: string, pin?: string): Promise<Verification | undefined> => {
+  const submitChange = async (
+    memberId: string,
+    pin?: string,
+  ): Promise<Verification | undefined> => {
     setIsSubmitting(true);
     const result = await dispatch(createChange(memberId, pin));
     setIsSubmitting(false);
     const verification = result.isOk ? result.value : undefined;
     if (verification === 'accepted') {
-      close();
+      closeOverlay();
     }
     return verification;
   };
 
   return {
     unlockOverlay: (
-      <PinOverlay isOpen={lockedMember !== null} onClose={close} label={t('unlock.message')}>
+      <PinOverlay isOpen={lockedMember !== null} onClose={closeOverlay} label={t('unlock.message')}>
         {lockedMember && (
-          <UnlockSteps member={lockedMember} onSubmit={pin => submit(lockedMember.id, pin)} />
+          <UnlockSteps member={lockedMember} onSubmit={pin => submitChange(lockedMember.id, pin)} />
         )}
       </PinOverlay>
     ),
     unlockMember: member =>
-      isPinRequired(member, activeMember) ? setLockedMember(member) : submit(member.id),
+      isPinRequired(member, activeMember) ? setLockedMember(member) : submitChange(member.id),
     isUnlocking: lockedMember !== null || isSubmitting,
   };
 };
