@@ -12,6 +12,7 @@ import { FloatingAddButton } from '../../shared/ui/FloatingAddButton';
 import { Screen } from '../../shared/ui/Screen';
 import { ScreenBody } from '../../shared/ui/ScreenBody';
 import { TabHeader } from '../../shared/ui/TabHeader';
+import { useIsShortWindow } from '../../shared/ui/useIsShortWindow';
 import { MemberCard } from '../../widgets/members/MemberCard';
 import { MemberSwitcher } from '../../widgets/members/MemberSwitcher';
 
@@ -20,8 +21,9 @@ export const FamilyScreen = (): ReactElement => {
   const navigation = useNavigation();
   const members = useAppSelector(selectMembers);
   const canManageFamily = useAppSelector(selectCanManageFamily);
-  const isAlone = members.length === 1;
-  const hasFloatingButton = canManageFamily && !isAlone;
+  const isShortWindow = useIsShortWindow();
+  const hasOneMember = members.length === 1;
+  const hasFloatingButton = canManageFamily && !hasOneMember;
   const addMember = (): void => navigation.navigate('MemberEditor', { mode: 'create' });
 
   return (
@@ -31,8 +33,9 @@ export const FamilyScreen = (): ReactElement => {
         {members.map(member => (
           <MemberCard key={member.id} member={member} />
         ))}
-        {canManageFamily && isAlone && (
+        {canManageFamily && hasOneMember && (
           <EmptyState
+            isCompact={isShortWindow}
             icons={[Baby, Users, Heart]}
             title={t('invitation.title')}
             message={t('invitation.message')}

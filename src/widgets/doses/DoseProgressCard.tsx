@@ -16,6 +16,9 @@ import { Icon } from '../../shared/ui/Icon';
 import { ProgressRing } from '../../shared/ui/ProgressRing';
 import { Text } from '../../shared/ui/Text';
 
+/** Keeps the first dose on the screen at the largest text size. */
+const MAX_SUMMARY_FONT_SCALE = 1.5;
+
 /** The translucent card on the gradient header of the Medicines tab. */
 export const DoseProgressCard = ({ doses }: { doses: DoseLog[] }): ReactElement => {
   const { t } = useTranslation('doses');
@@ -53,10 +56,10 @@ export const DoseProgressCard = ({ doses }: { doses: DoseLog[] }): ReactElement 
         {isAllTaken && <Icon icon={Check} tone="onGradient" />}
       </ProgressRing>
       <View style={styles.texts}>
-        <Text variant="heading" tone="onGradient">
+        <Text variant="heading" tone="onGradient" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
           {title}
         </Text>
-        <Text variant="secondary" tone="onGradient">
+        <Text variant="secondary" tone="onGradient" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
           {detail}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectNowDateTime, selectToday } from '../../features/clock/clockSlice';
 import { isAnswered, isDoseOpen } from '../../features/doses/doseLog';
@@ -20,6 +20,7 @@ import { getDatePart, getTimePart } from '../../shared/time/localDateTime';
 import { useFormatTime } from '../../shared/time/useFormatTime';
 import { AgendaRow } from '../../shared/ui/AgendaRow';
 import { useIsLargeText } from '../../shared/ui/useIsLargeText';
+import { useIsNarrowWindow } from '../../shared/ui/useIsNarrowWindow';
 import { MedicineTile } from '../medicines/MedicineTile';
 import { AnswerFeedback } from './AnswerFeedback';
 import { DoseButtons } from './DoseButtons';
@@ -38,9 +39,6 @@ type DoseRowProps = {
 /** Longer notes stay on the medicine's own screen. */
 const MAX_NOTE_LENGTH = 48;
 
-/** In a narrower window, buttons beside the text would break a medicine's name mid-word. */
-const MIN_COMPACT_WINDOW_WIDTH = 360;
-
 const getShortNote = ({ notes }: Medicine): string | undefined =>
   notes && notes.length <= MAX_NOTE_LENGTH && !notes.includes('\n') ? notes : undefined;
 
@@ -54,7 +52,7 @@ const MedicineDoseRow = ({
   const navigation = useNavigation();
   const formatTime = useFormatTime();
   const isLargeText = useIsLargeText();
-  const windowWidth = useWindowDimensions().width;
+  const isNarrowWindow = useIsNarrowWindow();
   const status = useDoseStatus(dose);
   const memberName = useMemberName(medicine.memberId);
   const today = useAppSelector(selectToday);
@@ -69,7 +67,8 @@ const MedicineDoseRow = ({
   // A row that has just been answered keeps its content, and so its height.
   const isJustAnswered = hadButtons && isAnswered(dose);
   const isShownOpen = isOpen || isJustAnswered;
-  const hasRoomBeside = windowWidth >= MIN_COMPACT_WINDOW_WIDTH && !isLargeText;
+  // Without room, a tile or buttons beside the text would break a medicine's name mid-word.
+  const hasRoomBeside = !isNarrowWindow && !isLargeText;
   const isCompact = (hasButtons || isJustAnswered) && !isDue && hasRoomBeside;
 
   const controls = hasButtons ? (
@@ -77,7 +76,7 @@ const MedicineDoseRow = ({
   ) : (
     isJustAnswered && <AnswerFeedback state={dose.state} isCompact={isCompact} />
   );
-  const tile = !isLargeText && !isCompact && <MedicineTile medicine={medicine} />;
+  const tile = hasRoomBeside && !isCompact && <MedicineTile medicine={medicine} />;
   const otherDay =
     shouldNameDay && date !== today && t('otherDay', { day: formatDay(date, today, 'inline') });
 

@@ -16,6 +16,7 @@ import { joinLabels } from '../../shared/ui/joinLabels';
 import { ScalePressable } from '../../shared/ui/ScalePressable';
 import { Text } from '../../shared/ui/Text';
 import { useIsLargeText } from '../../shared/ui/useIsLargeText';
+import { useIsNarrowWindow } from '../../shared/ui/useIsNarrowWindow';
 import { getStatusBadge, getStockBadge } from './medicineBadges';
 import { MedicineTile } from './MedicineTile';
 
@@ -29,6 +30,7 @@ export const MedicineCard = ({ medicine, children }: MedicineCardProps): ReactEl
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const name = formatMedicineName(medicine);
   const schedule = describeSchedule(medicine, useFormatTime());
   const statusBadge = getStatusBadge(medicine, today);
@@ -52,7 +54,7 @@ export const MedicineCard = ({ medicine, children }: MedicineCardProps): ReactEl
             {stockBadge && <Badge {...stockBadge} />}
           </View>
         </View>
-        <Icon icon={ChevronRight} tone="decorative" size={20} />
+        {!isNarrowWindow && <Icon icon={ChevronRight} tone="decorative" size={20} />}
       </ScalePressable>
       {children}
     </Card>

@@ -16,6 +16,7 @@ import { joinDetails } from '../../shared/lib/joinDetails';
 import type { LocalDateTime } from '../../shared/time/localDateTime';
 import { IconTile } from '../../shared/ui/IconTile';
 import { Row } from '../../shared/ui/Row';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 
 type DeferredActionRowProps = { action: DeferredAction };
 
@@ -37,9 +38,10 @@ export const DeferredActionRow = ({ action }: DeferredActionRowProps): ReactElem
   const formatDayAndTime = useFormatDayAndTime();
   const subject = useAppSelector(state => selectSubject(state, action), shallowEqual);
   const memberName = useMemberName(subject.memberId ?? null);
+  const isLargeText = useIsLargeText();
   return (
     <Row
-      leading={<IconTile icon={BellRing} hue="warning" />}
+      leading={!isLargeText && <IconTile icon={BellRing} hue="warning" />}
       label={t(`notifications:actions.${action.actionId}`)}
       value={subject.name ?? t('deferred.missing')}
       description={joinDetails(

@@ -21,6 +21,7 @@ import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
 import { Icon } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 
 type DeleteMemberButtonProps = { member: Member; onDeleted: () => void };
 
@@ -49,11 +50,12 @@ const useConsequences = (memberId: string): Consequence[] => {
 
 const ConsequenceList = ({ consequences }: { consequences: Consequence[] }): ReactElement => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.list}>
       {consequences.map(({ icon, text }) => (
         <View key={text} style={styles.item}>
-          <Icon icon={icon} tone="secondary" size={20} />
+          {!isLargeText && <Icon icon={icon} tone="secondary" size={20} />}
           <Text>{text}</Text>
         </View>
       ))}
@@ -71,7 +73,7 @@ export const DeleteMemberButton = ({
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
 
-  const confirm = async (): Promise<void> => {
+  const confirmDeletion = async (): Promise<void> => {
     setIsDeleting(true);
     const { isOk } = await dispatch(deleteMember(member.id));
     setIsDeleting(false);
@@ -96,7 +98,7 @@ export const DeleteMemberButton = ({
         title={t('deletion.title', { name: member.name })}
         message={t('deletion.message')}
         buttons={[
-          { label: t('deletion.confirm'), variant: 'danger', onPress: confirm },
+          { label: t('deletion.confirm'), variant: 'danger', onPress: confirmDeletion },
           { label: t('common:cancel') },
         ]}
       >

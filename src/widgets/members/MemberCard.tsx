@@ -24,10 +24,14 @@ import { Icon } from '../../shared/ui/Icon';
 import { joinLabels } from '../../shared/ui/joinLabels';
 import { ScalePressable } from '../../shared/ui/ScalePressable';
 import { Text } from '../../shared/ui/Text';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 import { CATEGORY_ICONS } from '../events/categoryIcons';
 import { useMemberSummary } from './useMemberSummary';
 
 type MemberCardProps = { member: Member };
+
+/** A long name must not break in the middle of a word. */
+const MAX_NAME_FONT_SCALE = 1.5;
 
 /** Returns a formatter for "Physio · today 12:30". */
 const useDescribeAppointment = (): ((appointment: Occurrence) => string) => {
@@ -46,6 +50,7 @@ export const MemberCard = ({ member }: MemberCardProps): ReactElement => {
   const { t } = useTranslation('family');
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const describeAppointment = useDescribeAppointment();
   const { description, doseBadge } = useMemberSummary(member);
   const [appointment] = useAppSelector(state => selectNextAppointments(state, member.id));
@@ -57,11 +62,13 @@ export const MemberCard = ({ member }: MemberCardProps): ReactElement => {
       onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
     >
       <Card>
-        <View style={styles.row}>
+        <View style={isLargeText ? styles.column : styles.row}>
           <Avatar name={member.name} colour={member.colour} size={48} />
           <View style={styles.summary}>
             <View style={styles.names}>
-              <Text variant="heading">{member.name}</Text>
+              <Text variant="heading" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+                {member.name}
+              </Text>
               <Text variant="secondary" tone="secondary">
                 {description}
               </Text>
@@ -84,10 +91,12 @@ export const MemberCard = ({ member }: MemberCardProps): ReactElement => {
 
 const useStyles = createThemedStyles(({ colours }) => ({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
+  column: { gap: SPACING.sm },
   // The badge wraps below a long name.
   summary: {
     alignItems: 'center',
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.xs,

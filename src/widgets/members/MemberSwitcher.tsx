@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Member } from '../../features/members/memberSchema';
 import { selectActiveMember, selectMembers } from '../../features/members/memberSelectors';
@@ -18,6 +18,7 @@ import { ScalePressable } from '../../shared/ui/ScalePressable';
 import { Sheet } from '../../shared/ui/Sheet';
 import { Text } from '../../shared/ui/Text';
 import { useIsLargeText } from '../../shared/ui/useIsLargeText';
+import { useIsNarrowWindow } from '../../shared/ui/useIsNarrowWindow';
 import { useMemberUnlock } from '../pins/useMemberUnlock';
 import { MemberRow } from './MemberRow';
 
@@ -25,8 +26,6 @@ type MemberSwitcherProps = { isOnGradient?: boolean };
 
 type SwitcherRowProps = { member: Member; activeMember: Member; onPress: () => void };
 
-/** Below this width the name would crowd the screen's title. */
-const MIN_WINDOW_WIDTH_FOR_NAME = 360;
 const MAX_NAME_WIDTH = 72;
 
 const SwitcherRow = ({ member, activeMember, onPress }: SwitcherRowProps): ReactElement => {
@@ -56,7 +55,7 @@ export const MemberSwitcher = ({
   const members = useAppSelector(selectMembers);
   const activeMember = useAppSelector(selectActiveMember);
   const isLargeText = useIsLargeText();
-  const isNameShown = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_NAME && !isLargeText;
+  const isNameShown = !useIsNarrowWindow() && !isLargeText;
   const [isOpen, setIsOpen] = useState(false);
   const { unlockOverlay, unlockMember } = useMemberUnlock(switchMember);
 

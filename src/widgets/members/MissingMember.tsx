@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/Screen';
+import { ScreenBody } from '../../shared/ui/ScreenBody';
 import { StackHeader } from '../../shared/ui/StackHeader';
 
 /** Replaces a screen whose member has been deleted. */
@@ -14,11 +15,13 @@ export const MissingMember = (): ReactElement => {
   return (
     <Screen>
       <StackHeader />
-      <EmptyState
-        icons={[CalendarDays, UserX, Pill]}
-        title={t('missing.title')}
-        message={t('missing.message')}
-      />
+      <ScreenBody>
+        <EmptyState
+          icons={[CalendarDays, UserX, Pill]}
+          title={t('missing.title')}
+          message={t('missing.message')}
+        />
+      </ScreenBody>
     </Screen>
   );
 };

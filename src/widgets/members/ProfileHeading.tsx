@@ -11,7 +11,8 @@ import { useMemberSummary } from './useMemberSummary';
 
 type ProfileHeadingProps = { member: Member };
 
-/** The title is already large, and a long name must not break in the middle of a word. */
+/** Both limits keep a long name from breaking in the middle of a word. */
+const MAX_TITLE_LENGTH = 24;
 const MAX_NAME_FONT_SCALE = 1.3;
 
 export const ProfileHeading = ({ member }: ProfileHeadingProps): ReactElement => {
@@ -21,7 +22,11 @@ export const ProfileHeading = ({ member }: ProfileHeadingProps): ReactElement =>
     <View style={styles.heading}>
       {!isLargeText && <Avatar name={member.name} colour={member.colour} size={72} />}
       <View style={styles.texts}>
-        <Text variant="title" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE} isHeader>
+        <Text
+          variant={member.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          isHeader
+        >
           {member.name}
         </Text>
         <View style={styles.details}>

@@ -30,6 +30,9 @@ import { useDepletionText } from './useDepletionText';
 
 type StockCardProps = { medicine: Medicine; canEdit: boolean; onOpenPickup: () => void };
 
+/** The figure is already large, and shares its row with two buttons. */
+const MAX_STOCK_FONT_SCALE = 1.3;
+
 export const StockCard = ({ medicine, canEdit, onOpenPickup }: StockCardProps): ReactElement => {
   const { t } = useTranslation('medicines');
   const dispatch = useAppDispatch();
@@ -48,7 +51,7 @@ export const StockCard = ({ medicine, canEdit, onOpenPickup }: StockCardProps): 
         {t('stock.title')}
       </Text>
       <View style={styles.row}>
-        <Text variant="title" testID="stock">
+        <Text variant="title" maxFontSizeMultiplier={MAX_STOCK_FONT_SCALE} testID="stock">
           {stock}
         </Text>
         {canEdit && <Icon icon={Pencil} tone="secondary" size={SIZES.smallIcon} />}

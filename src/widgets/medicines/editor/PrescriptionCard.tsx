@@ -1,26 +1,24 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { getDefaultUnit } from '../../../features/medicines/medicineForm';
 import { MEDICINE_FORMS, type MedicineForm } from '../../../features/medicines/medicineSchema';
 import { Card } from '../../../shared/ui/Card';
 import { ControlledTextField } from '../../../shared/ui/ControlledTextField';
 import { TilePicker } from '../../../shared/ui/TilePicker';
+import { useIsNarrowWindow } from '../../../shared/ui/useIsNarrowWindow';
 import { FieldPair } from '../FieldPair';
 import { FORM_ICONS } from '../formIcons';
 import { QuantityField } from '../QuantityField';
 import { useMedicineFormContext } from './useMedicineFormContext';
-
-const MIN_SINGLE_ROW_SCREEN_WIDTH = 360;
 
 /** What the medicine is, and how much of it makes a dose. */
 export const PrescriptionCard = (): ReactElement => {
   const { t } = useTranslation('medicines');
   const { control, getValues, setValue } = useMedicineFormContext();
   const { field: formField } = useController({ control, name: 'form' });
-  const isNarrow = useWindowDimensions().width < MIN_SINGLE_ROW_SCREEN_WIDTH;
+  const isNarrowWindow = useIsNarrowWindow();
 
   const changeForm = (form: MedicineForm): void => {
     const hasOwnUnit = !['', getDefaultUnit(formField.value)].includes(getValues('doseUnit'));
@@ -56,7 +54,7 @@ export const PrescriptionCard = (): ReactElement => {
         }))}
         value={formField.value}
         onChange={changeForm}
-        columnCount={isNarrow ? 3 : MEDICINE_FORMS.length}
+        columnCount={isNarrowWindow ? 3 : MEDICINE_FORMS.length}
       />
       <FieldPair>
         <QuantityField

@@ -11,6 +11,8 @@ import { Card } from '../../../shared/ui/Card';
 import { ControlledTextField } from '../../../shared/ui/ControlledTextField';
 import { Field } from '../../../shared/ui/Field';
 import { TilePicker } from '../../../shared/ui/TilePicker';
+import { useIsLargeText } from '../../../shared/ui/useIsLargeText';
+import { useIsNarrowWindow } from '../../../shared/ui/useIsNarrowWindow';
 import { WeekdayPicker } from '../../../shared/ui/WeekdayPicker';
 import { QuantityField } from '../QuantityField';
 import { TimesField } from './TimesField';
@@ -28,6 +30,9 @@ export const ScheduleCard = (): ReactElement => {
   const { control } = useMedicineFormContext();
   const { field: typeField } = useController({ control, name: 'schedule.type' });
   const weekStart = useWeekStart();
+  const isLargeText = useIsLargeText();
+  // `TilePicker` halves its column count by itself at large text sizes.
+  const columnCount = useIsNarrowWindow() && !isLargeText ? 2 : SCHEDULE_TYPES.length;
 
   return (
     <Card>
@@ -40,6 +45,7 @@ export const ScheduleCard = (): ReactElement => {
           }))}
           value={typeField.value}
           onChange={typeField.onChange}
+          columnCount={columnCount}
         />
       </Field>
       {typeField.value === 'weekdays' && (
