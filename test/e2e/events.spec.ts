@@ -40,3 +40,22 @@ test('a parent adds a weekly event, edits it, completes it and deletes it', asyn
   await expect(page.getByText('No events yet')).toBeVisible();
   expect(await listReminderTitles()).toEqual([]);
 });
+
+test('a full-height sheet that shrinks, as above a keyboard, keeps its focused field in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 640 });
+  await app.open();
+  await app.press('Add an event');
+  await app.press(/^Repeats/);
+  await app.press(/^Custom/, 'radio');
+  await app.press('After', 'radio');
+  const countField = page.getByRole('textbox', { name: 'Number of times' });
+  await countField.focus();
+
+  await page.setViewportSize({ width: 390, height: 400 });
+  await app.waitUntilSettled();
+
+  await expect(countField).toBeInViewport({ ratio: 1 });
+});

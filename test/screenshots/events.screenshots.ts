@@ -110,9 +110,6 @@ test('a pickup', async ({ app, capture }) => {
   await app.open();
   await app.press(/^Pick up Ramipril/);
   await capture('event-detail-pickup');
-  await app.press('Change pickup');
-  await capture('event-detail-pickup-sheet');
-  await app.press('Save pickup');
   await app.press('Edit');
   await capture('event-editor-pickup');
   await app.press('Back');
@@ -120,6 +117,13 @@ test('a pickup', async ({ app, capture }) => {
   await capture('event-detail-pickup-done');
   await app.press('Delete');
   await capture('event-detail-delete');
+});
+
+test('changing a pickup', async ({ app, capture }) => {
+  await app.open();
+  await app.press(/^Pick up Ramipril/);
+  await app.press('Change pickup');
+  await capture('event-detail-pickup-sheet');
 });
 
 test('a child’s view', async ({ app, capture }) => {

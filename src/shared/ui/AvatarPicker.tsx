@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 import { toggleItem } from './toggleItem';
+import { useIsLargeText } from './useIsLargeText';
 
 type AvatarPickerProps = {
   label: string;
@@ -30,6 +31,7 @@ export const AvatarPicker = ({
   isMultiple = false,
 }: AvatarPickerProps): ReactElement => {
   const { colours, hues } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
       {people.map(({ id, name, colour }) => {
@@ -42,7 +44,7 @@ export const AvatarPicker = ({
             aria-label={name}
             aria-checked={isSelected}
             onPress={() => onChange(isMultiple ? toggleItem(selectedIds, id) : [id])}
-            style={styles.option}
+            style={[styles.option, isLargeText && styles.wideOption]}
           >
             <View style={[styles.ring, { borderColor: isSelected ? text : colours.surface }]}>
               {isSelected ? (
@@ -71,6 +73,7 @@ export const AvatarPicker = ({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   option: { alignItems: 'center', gap: 2, paddingHorizontal: 2, width: '25%' },
+  wideOption: { width: '50%' },
   ring: { borderRadius: RADIUS.pill, borderWidth: 2, padding: 2 },
   check: {
     alignItems: 'center',

@@ -32,7 +32,7 @@ export const Banner = ({
   const button = action && <Button variant="text" isCompact {...action} style={styles.action} />;
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor }, style]}>
-      <Icon icon={icon} tone={hue} />
+      {!isLargeText && <Icon icon={icon} tone={hue} />}
       <View style={styles.texts}>
         {Boolean(title) && <Text variant="bodyStrong">{title}</Text>}
         <Text variant="secondary">{message}</Text>

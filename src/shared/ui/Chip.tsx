@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
   },
   outlined: { backgroundColor: colours.surface, borderColor: colours.border },
   selected: { backgroundColor: colours.inverseSurface, borderColor: colours.inverseSurface },
-  withIcon: { gap: SPACING.xs, paddingLeft: SPACING.sm, paddingRight: 10 },
+  withIcon: { gap: SPACING.xs, paddingHorizontal: 10 },
   // A long name is cut, so that it does not push the other members out of view.
   withAvatar: { maxWidth: 180, paddingLeft: SPACING.xs },
   label: { fontWeight: '500' },

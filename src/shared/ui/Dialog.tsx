@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     alignItems: 'center',
     flex: 1,
     justifyContent: 'center',
-    padding: SPACING.xl,
+    padding: SPACING.lg,
     pointerEvents: 'box-none',
   },
   panel: {

@@ -8,12 +8,13 @@ import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { OverlayOpenContext } from './OverlayLayer';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export type SheetPanelProps = {
   onClose: () => void;
   title: string;
   subtitle?: string;
-  /** A tile or an avatar before the title. */
+  /** A tile or an avatar before the title. Large text takes its place. */
   leading?: ReactNode;
   children: ReactNode;
   /** Buttons after the content. */
@@ -53,6 +54,7 @@ export const SheetPanel = ({
 }: SheetPanelProps): ReactElement => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isOpen = useContext(OverlayOpenContext);
   const sheetRef = useRef<BottomSheet>(null);
 
@@ -84,7 +86,7 @@ export const SheetPanel = ({
         contentStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
         <View style={styles.header}>
-          {leading}
+          {!isLargeText && leading}
           <View style={styles.titles}>
             <Text variant="heading" isHeader>
               {title}

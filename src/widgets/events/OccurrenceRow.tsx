@@ -11,6 +11,7 @@ import { getDatePart, getTimePart } from '../../shared/time/localDateTime';
 import { useFormatTime } from '../../shared/time/useFormatTime';
 import { AgendaRow } from '../../shared/ui/AgendaRow';
 import { IconTile } from '../../shared/ui/IconTile';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { useEventMembers } from './useEventMembers';
 
@@ -28,6 +29,7 @@ export const OccurrenceRow = ({
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const formatTime = useFormatTime();
+  const isLargeText = useIsLargeText();
   const today = useAppSelector(selectToday);
   const { title, category, start, allDay, location, status } = occurrence;
   const { members, hue } = useEventMembers(occurrence.memberIds);
@@ -48,7 +50,7 @@ export const OccurrenceRow = ({
       title={title}
       subtitle={joinDetails(members.map(({ name }) => name).join(', '), location)}
       isDone={status !== 'scheduled'}
-      trailing={<IconTile icon={CATEGORY_ICONS[category]} hue={hue} />}
+      trailing={!isLargeText && <IconTile icon={CATEGORY_ICONS[category]} hue={hue} />}
       onPress={() => navigation.navigate('EventDetail', getOccurrenceKey(occurrence))}
     />
   );

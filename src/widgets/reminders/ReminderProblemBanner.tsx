@@ -11,7 +11,11 @@ import { useAppDispatch } from '../../features/store/hooks';
 import type { ThemeHue } from '../../shared/theme/themes';
 import { Banner } from '../../shared/ui/Banner';
 
-type ReminderProblemBannerProps = { problem: ReminderProblem };
+type ReminderProblemBannerProps = {
+  problem: ReminderProblem;
+  /** Leaves out the explanation. */
+  isBrief?: boolean;
+};
 
 const APPEARANCES: Record<ReminderProblem, { icon: LucideIcon; hue: ThemeHue }> = {
   permission: { icon: BellOff, hue: 'warning' },
@@ -20,14 +24,18 @@ const APPEARANCES: Record<ReminderProblem, { icon: LucideIcon; hue: ThemeHue }> 
   exactAlarms: { icon: AlarmClockOff, hue: 'warning' },
 };
 
-export const ReminderProblemBanner = ({ problem }: ReminderProblemBannerProps): ReactElement => {
+export const ReminderProblemBanner = ({
+  problem,
+  isBrief = false,
+}: ReminderProblemBannerProps): ReactElement => {
   const { t } = useTranslation('reminders');
   const dispatch = useAppDispatch();
+  const title = t(`problem.${problem}.title`);
   return (
     <Banner
       {...APPEARANCES[problem]}
-      title={t(`problem.${problem}.title`)}
-      message={t(`problem.${problem}.message`)}
+      title={isBrief ? undefined : title}
+      message={isBrief ? title : t(`problem.${problem}.message`)}
       action={{
         label: t(`problem.${problem}.action`),
         onPress: () => dispatch(fixReminderProblem(problem)),
