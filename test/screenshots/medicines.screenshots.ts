@@ -111,6 +111,7 @@ test('the editor of an existing medicine', async ({ app, page, capture }) => {
   await app.openTab('Medicines');
   await app.press(/^Amoxicillin 250/);
   await app.press('Edit medicine');
+  await app.press('Maya', 'radio');
   await capture('medicine-editor-edit');
   await scrollToTop(page, 'Starts');
   await capture('medicine-editor-stock');

@@ -20,6 +20,8 @@ type TextFieldName = 'doseAmount' | 'lowStockThreshold' | 'notes' | 'stock' | 's
 /** The editor's values. It keeps the fields of every schedule type, so that switching loses none. */
 export type MedicineFormValues = Omit<MedicineInput, TextFieldName | 'schedule'> &
   Record<TextFieldName, string> & {
+    /** The member whose dose history this is, or null for a new medicine. */
+    savedMemberId: string | null;
     schedule: {
       type: Schedule['type'];
       weekdays: Weekday[];
@@ -52,6 +54,7 @@ export const getDefaultUnit = (form: MedicineForm): string =>
 /** The dose and the stock start empty, because a wrong default could be saved unnoticed. */
 export const createEmptyFormValues = (memberId: string, today: LocalDate): MedicineFormValues => ({
   memberId,
+  savedMemberId: null,
   name: '',
   strength: '',
   form: 'tablet',
@@ -88,6 +91,7 @@ const toScheduleValues = (schedule: Schedule): MedicineFormValues['schedule'] =>
 
 export const toFormValues = (medicine: MedicineInput): MedicineFormValues => ({
   ...medicine,
+  savedMemberId: medicine.memberId,
   strength: medicine.strength ?? '',
   doseAmount: formatQuantity(medicine.doseAmount),
   schedule: toScheduleValues(medicine.schedule),

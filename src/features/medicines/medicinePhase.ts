@@ -22,10 +22,7 @@ export const isOfferedAsNeeded = (medicine: Medicine): boolean =>
 
 /** Medicines in use come first, and each phase is in order of name. */
 export const sortMedicines = (medicines: Medicine[], today: LocalDate): Medicine[] =>
-  sortBy(
-    medicines,
-    medicine =>
-      `${MEDICINE_PHASES.indexOf(
-        getMedicinePhase(medicine, today),
-      )} ${medicine.name.toLowerCase()}`,
-  );
+  sortBy(medicines, medicine => {
+    const phaseIndex = MEDICINE_PHASES.indexOf(getMedicinePhase(medicine, today));
+    return `${phaseIndex} ${medicine.name.toLowerCase()}`;
+  });

@@ -163,6 +163,14 @@ test('an edit keeps the stock of a dose that was taken while the editor was open
   expect(getMedicine()).toMatchObject({ notes: 'With food', stock: 9 });
 });
 
+test('choosing another member warns that the dose history moves too', async () => {
+  const { press } = await openExistingMedicine();
+
+  await press('Leo', 'radio');
+
+  expect(screen.getByText(/^Doses logged for Maya will move too/)).toBeOnTheScreen();
+});
+
 test('saving as discontinued needs a confirmation', async () => {
   const { press, getMedicine } = await openExistingMedicine();
   await press('Status, Active');
