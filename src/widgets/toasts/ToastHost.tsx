@@ -15,6 +15,7 @@ import {
 } from '../../features/toasts/toastsSlice';
 import { useServices } from '../../shared/services/ServicesContext';
 import { SCREEN_GUTTER, SIZES, SPACING } from '../../shared/theme/tokens';
+import { useOverlayStack } from '../../shared/ui/OverlayStackContext';
 import { Toast } from '../../shared/ui/Toast';
 
 type ToastHostProps = { hasFloatingButton: boolean };
@@ -45,16 +46,22 @@ const ExpiringToast = ({ id, message, tone, expiresAtMs, undo }: ToastRecord): R
 
 /**
  * Stacks the toasts, so that each dose keeps its Undo. They sit above the tab bar or a form's
- * footer, and rise with the keyboard, which stays open after a failed save.
+ * footer, and rise with the keyboard, which stays open after a failed save. While a sheet is open
+ * they move to the top, clear of its controls.
  */
 export const ToastHost = ({ hasFloatingButton }: ToastHostProps): ReactElement => {
   const toasts = useAppSelector(selectToasts);
   const insets = useSafeAreaInsets();
+  const hasOpenOverlay = useOverlayStack().openIds.length > 0;
   const bottom = insets.bottom + SIZES.tabBar + SPACING.lg + SPACING.xs;
+  const position = hasOpenOverlay
+    ? { top: insets.top + SPACING.xs }
+    : [{ bottom }, hasFloatingButton && styles.besideButton];
   return (
     <KeyboardStickyView
+      enabled={!hasOpenOverlay}
       offset={{ opened: insets.bottom }}
-      style={[styles.host, hasFloatingButton && styles.besideButton, { bottom }]}
+      style={[styles.host, position]}
     >
       {toasts.slice(-MAX_VISIBLE_COUNT).map(toast => (
         <ExpiringToast key={toast.id} {...toast} />
