@@ -114,3 +114,13 @@ describe('a dose at 11:00', () => {
     expect(describeDosesOn(phone, '2027-03-02')).toEqual(['10:00 taken', '11:00 taken']);
   });
 });
+
+test('logs a dose whose wall-clock minute occurs again after travel west', async () => {
+  const phone = await openPhone({}, ['2027-03-02T12:00']);
+  phone.services.clock.timeZone = 'America/Los_Angeles';
+  phone.advanceTo('2027-03-02T12:00');
+
+  await phone.run(logDose('2027-03-02T12:00'));
+
+  expect(getStock(phone)).toBe(5);
+});

@@ -7,6 +7,7 @@ import { createAppSelector } from '../store/createAppSelector';
 import { parseDoseId } from './doseLog';
 import type { DoseLog } from './doseLogSchema';
 import type { DoseLogsState } from './doseLogsSlice';
+import { findLastTakenDose } from './doseSpacing';
 
 /** Covers the previous dose of a weekly medicine, and the longest as-needed interval. */
 const MINIMUM_RECENT_DAY_COUNT = 8;
@@ -50,6 +51,15 @@ export const selectRecentDosesByMedicineId = createAppSelector(
 /** A medicine's doses in the recent months, in no defined order. */
 export const selectRecentDoses = (state: RootState, medicineId: string): DoseLog[] =>
   selectRecentDosesByMedicineId(state).get(medicineId) ?? NO_DOSES;
+
+export const selectLastTakenDose = createAppSelector([selectRecentDoses], findLastTakenDose);
+
+/** Counts today's scheduled doses that are no longer pending, and so need no more stock. */
+export const selectLoggedTodayCount = (state: RootState, medicineId: string): number =>
+  selectRecentDoses(state, medicineId).filter(
+    dose =>
+      dose.scheduledAt.startsWith(state.clock.date) && dose.state !== 'pending' && !dose.isAsNeeded,
+  ).length;
 
 /** Searches the loaded months only. */
 export const selectDose = (state: RootState, doseId: string): DoseLog | undefined =>

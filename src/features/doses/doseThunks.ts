@@ -1,6 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { AppThunk } from '../../app/store';
 import { createId } from '../../shared/lib/records';
 import { convertToLocalDateTime, toInstant } from '../../shared/time/instant';
+import { addMinutesToDateTime, type LocalDateTime } from '../../shared/time/localDateTime';
 import { i18n } from '../localisation/i18n';
 import type { Medicine } from '../medicines/medicineSchema';
 import { isAsNeeded } from '../medicines/schedule';
@@ -14,17 +17,16 @@ import {
   loadDose,
   requireLoggableMedicine,
 } from './commitDoseAnswer';
-import { createPendingDose, isAnswered, isDoseOpen, parseDoseId } from './doseLog';
+import { createPendingDose, getDoseId, isAnswered, isDoseOpen, parseDoseId } from './doseLog';
 import {
   type AsNeededDoseInput,
   asNeededDoseInputSchema,
   type DoseLog,
   type DoseState,
 } from './doseLogSchema';
-import { selectRecentDoses } from './doseSelectors';
+import { selectLastTakenDose, selectRecentDoses } from './doseSelectors';
 import {
   type AsNeededSummary,
-  findLastTakenDose,
   isRecentAt,
   summariseAsNeededDoses,
   type TakenDose,
@@ -81,7 +83,7 @@ export const answerDose = (
     if (!isDoseOpen(dose, medicine, convertToLocalDateTime(answeredAtMs, clock))) {
       throw new ChangeError(isAnswered(dose) ? 'doseAlreadyLogged' : 'doseExpired');
     }
-    const lastDose = findLastTakenDose(selectRecentDoses(getState(), medicine.id));
+    const lastDose = selectLastTakenDose(getState(), medicine.id);
     const isTooSoon = lastDose && isRecentAt(lastDose, medicine, answeredAtMs);
     if (doseState === 'taken' && isTooSoon && !isConfirmed) {
       return lastDose;
@@ -89,6 +91,27 @@ export const answerDose = (
     await dispatch(recordAnswer(dose, medicine, doseState, answeredAtMs));
     return null;
   });
+
+/**
+ * A dose's id holds its wall-clock minute, which occurs again after travel west. Resolves to the
+ * latest unused minute up to `takenAt`, and refuses a second dose in the same real minute.
+ */
+const findFreeMinute =
+  (
+    medicineId: string,
+    takenAt: LocalDateTime,
+    takenAtMs: number,
+  ): AppThunk<Promise<LocalDateTime>> =>
+  async dispatch => {
+    const existingDose = await dispatch(loadDose(getDoseId(medicineId, takenAt)));
+    if (!existingDose) {
+      return takenAt;
+    }
+    if (Math.abs(Date.parse(existingDose.actedAt ?? '') - takenAtMs) < millisecondsInMinute) {
+      throw new ChangeError('doseAlreadyLogged');
+    }
+    return dispatch(findFreeMinute(medicineId, addMinutesToDateTime(takenAt, -1), takenAtMs));
+  };
 
 /** Resolves to null once the dose is logged, or to the summary whose limits it would exceed. */
 export const logAsNeededDose = (
@@ -108,10 +131,8 @@ export const logAsNeededDose = (
     }
     const { amount, takenAt } = parseInput(asNeededDoseInputSchema, input);
     const takenAtMs = convertChosenTime(takenAt, getState().clock, clock);
-    const dose = { ...createPendingDose(medicine, takenAt), amount };
-    if (await dispatch(loadDose(dose.id))) {
-      throw new ChangeError('doseAlreadyLogged');
-    }
+    const scheduledAt = await dispatch(findFreeMinute(medicineId, takenAt, takenAtMs));
+    const dose = { ...createPendingDose(medicine, scheduledAt), amount };
     const recentDoses = selectRecentDoses(getState(), medicineId);
     const summary = summariseAsNeededDoses(medicine, recentDoses, takenAtMs);
     if (summary.nextAllowedAtMs !== null && !isConfirmed) {

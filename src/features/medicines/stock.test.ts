@@ -39,6 +39,12 @@ describe('getSupply', () => {
     expect(getSupply(buildMedicine(fields), MONDAY)).toEqual({ daysLeft, depletionDate });
   });
 
+  test('covers the course when the doses already taken today are left out', () => {
+    const medicine = buildMedicine({ stock: 9, endDate: '2027-03-05' });
+
+    expect(getSupply(medicine, MONDAY, 1)?.depletionDate).toBeNull();
+  });
+
   test('is unknown for an as-needed medicine', () => {
     const schedule = { type: 'asNeeded', minimumIntervalHours: null, dailyMaximumCount: null };
 

@@ -6,7 +6,7 @@ import { getDoseDate, isAsNeeded } from './schedule';
 /** Keeps the depletion date within four-digit years. */
 const MAX_DOSE_DAY_COUNT = 9999;
 
-type Supply = {
+export type Supply = {
   daysLeft: number;
   /** The first dose date that the stock cannot cover in full, or null if the course ends first. */
   depletionDate: LocalDate | null;
@@ -28,17 +28,27 @@ export const updateLowStockFlag = (medicine: Medicine): Medicine => ({
     isLowStock(medicine) && (medicine.lowStockNotified || medicine.status === 'active'),
 });
 
-/** Returns null for an as-needed medicine, whose use cannot be predicted. */
-export const getSupply = (medicine: Medicine, today: LocalDate): Supply | null => {
+/**
+ * Returns null for an as-needed medicine, whose use cannot be predicted. `loggedTodayCount` doses of
+ * today need no more stock, which can move the depletion date but not `daysLeft`.
+ */
+export const getSupply = (
+  medicine: Medicine,
+  today: LocalDate,
+  loggedTodayCount = 0,
+): Supply | null => {
   if (isAsNeeded(medicine)) {
     return null;
   }
-  const dailyThousandths = toThousandths(medicine.doseAmount) * medicine.times.length;
-  const doseDayCount = Math.floor(toThousandths(medicine.stock) / dailyThousandths);
-  const depletionDate = getDoseDate(medicine, today, Math.min(doseDayCount, MAX_DOSE_DAY_COUNT));
+  const doseCount = Math.floor(toThousandths(medicine.stock) / toThousandths(medicine.doseAmount));
+  const getDateAfter = (count: number): LocalDate => {
+    const doseDayCount = Math.floor(count / medicine.times.length);
+    return getDoseDate(medicine, today, Math.min(doseDayCount, MAX_DOSE_DAY_COUNT));
+  };
+  const depletionDate = getDateAfter(doseCount + Math.min(loggedTodayCount, medicine.times.length));
   const outlastsCourse = medicine.endDate !== null && depletionDate > medicine.endDate;
   return {
-    daysLeft: countDaysBetween(getDoseDate(medicine, today, 0), depletionDate),
+    daysLeft: countDaysBetween(getDateAfter(0), getDateAfter(doseCount)),
     depletionDate: outlastsCourse ? null : depletionDate,
   };
 };

@@ -15,6 +15,7 @@ import {
   updateMedicine,
 } from '../medicines/medicineThunks';
 import { savePickup } from '../medicines/pickupThunks';
+import { discardDeferredActions } from '../notifications/handleNotificationAction';
 import { sendTestReminder } from '../notifications/reminderStatusThunks';
 import { pickCollections } from '../persistence/collections';
 import type { ChangeThunk } from '../persistence/runChange';
@@ -60,6 +61,7 @@ const PARENT_ONLY_THUNKS: Record<string, (state: RootState) => ChangeThunk<unkno
   updateMember: () => updateMember(MAYA.id, { ...MAYA, role: 'parent' }),
   deleteMember: () => deleteMember(LEO.id),
   setPin: () => setPin(SAM.id, CREDENTIALS),
+  discardDeferredActions: () => discardDeferredActions(),
   dismissPinOffer: () => dismissPinOffer(),
   updateFamilyPreferences: () => updateFamilyPreferences({ snoozeMinutes: 30 }),
   saveReminderTemplate: () => saveReminderTemplate({ category: 'sports', offsets: [5] }),

@@ -56,7 +56,8 @@ const openPickupSheet = (medicineId: string): ChangeThunk =>
   });
 
 const performAction = ({ actionId, refId, pressedAt }: DeferredAction): ChangeThunk<unknown> => {
-  // A reminder already says when the medicine was last taken, so Take does not ask again.
+  // A reminder says when the medicine was last taken, and is removed when that changes, so Take
+  // does not ask again.
   const options = { isConfirmed: true, actedAtMs: Date.parse(pressedAt) };
   switch (actionId) {
     case 'take':
@@ -148,4 +149,6 @@ export const completeDeferredActions =
     }
   };
 
-export const discardDeferredActions = (): ChangeThunk => saveDeferredActions(() => []);
+/** For parents only: a deferred Take may be the only record that a dose was given. */
+export const discardDeferredActions = (): ChangeThunk =>
+  runParentChange(commitChange(deviceUpdated({ deferredActions: [] })));

@@ -231,3 +231,12 @@ describe('the budget', () => {
     expect(phone.notifier.displayed.map(({ title }) => title)).not.toContain(NOTICE_TITLE);
   });
 });
+
+test('the last dose of a course raises no low-stock alert', async () => {
+  const course = { times: ['08:00'], endDate: '2027-03-01', stock: 1, lowStockThreshold: 0 };
+  const phone = await openPhoneWithMedicine(course);
+
+  await phone.run(answerDose(MORNING_DOSE_ID, 'taken'));
+
+  expect(phone.notifier.deliveries).toEqual([]);
+});

@@ -231,6 +231,38 @@ describe('a displayed reminder', () => {
     expect(phone.notifier.displayed).toEqual([]);
   });
 
+  test('is removed when another dose of its medicine is taken afterwards', async () => {
+    const phone = await openPhoneWithMedicine({ times: ['08:00', '14:00'] });
+    phone.advanceTo('2027-03-01T14:00');
+
+    await phone.run(answerDose(getTestDoseId('2027-03-01T14:00'), 'taken'));
+
+    expect(phone.notifier.displayed).toEqual([]);
+  });
+
+  test('stays when it already mentions the last dose', async () => {
+    const phone = await openPhoneWithMedicine();
+    phone.advanceTo('2027-03-01T19:00');
+    await phone.run(answerDose(MORNING_DOSE_ID, 'taken'));
+
+    await openAppAt(phone, '2027-03-01T20:05');
+
+    expect(phone.notifier.displayed).toMatchObject([
+      { body: expect.stringMatching(/^Last taken/) },
+    ]);
+  });
+
+  test.each([
+    ['stays on the day after its event', '2027-03-03T20:00', 1],
+    ['is removed two days after its event', '2027-03-04T07:00', 0],
+  ])('%s', async (_name, localTime, displayedCount) => {
+    const phone = await openTestPhone({ events: [buildEvent()] });
+
+    await openAppAt(phone, localTime);
+
+    expect(phone.notifier.displayed).toHaveLength(displayedCount);
+  });
+
   test('is replaced by a new one when its event moves', async () => {
     const phone = await openTestPhone({ events: [buildEvent()] });
     phone.advanceTo('2027-03-02T16:30');

@@ -2,11 +2,10 @@ import type { RootState } from '../../app/store';
 import type { Clock } from '../../shared/services/Clock';
 import { convertToLocalDateTime } from '../../shared/time/instant';
 import type { LocalDateTime } from '../../shared/time/localDateTime';
-import { selectRecentDoses } from '../doses/doseSelectors';
-import { findLastTakenDose, isRecentAt } from '../doses/doseSpacing';
+import { selectLastTakenDose } from '../doses/doseSelectors';
+import { isRecentAt } from '../doses/doseSpacing';
 import type { Medicine } from '../medicines/medicineSchema';
 import { selectCanLogDoses, selectCanManageFamily, selectMember } from '../members/memberSelectors';
-import { createAppSelector } from '../store/createAppSelector';
 import type { Reminder, ReminderSubject } from './reminderSubjects';
 
 type RecordContent = {
@@ -24,7 +23,7 @@ export type ReminderContent =
       unit: string;
       scheduledAt: LocalDateTime;
       lastTakenAt: LocalDateTime | null;
-      isFollowUp: boolean;
+      stage: 'due' | 'followUp' | 'awaitingParent';
     })
   | (RecordContent & {
       kind: 'event';
@@ -34,8 +33,6 @@ export type ReminderContent =
     })
   | (RecordContent & { kind: 'lowstock'; stock: number; unit: string })
   | Extract<ReminderSubject, { kind: 'notice' }>;
-
-const selectLastTakenDose = createAppSelector([selectRecentDoses], findLastTakenDose);
 
 const listMemberNames = (state: RootState, memberIds: string[]): string[] =>
   memberIds.flatMap(memberId => selectMember(state, memberId)?.name ?? []);
@@ -54,6 +51,10 @@ export const getReminderContent = (
   switch (subject.kind) {
     case 'dose': {
       const { medicine, dose, isFollowUp } = subject;
+      const isAwaitingParent = state.device.deferredActions.some(
+        ({ actionId, refId }) => actionId === 'take' && refId === dose.id,
+      );
+      const unansweredStage = isFollowUp ? 'followUp' : 'due';
       const lastDose = selectLastTakenDose(state, medicine.id);
       return {
         kind: 'dose',
@@ -67,7 +68,7 @@ export const getReminderContent = (
           lastDose && isRecentAt(lastDose, medicine, fireAtMs)
             ? convertToLocalDateTime(lastDose.takenAtMs, clock)
             : null,
-        isFollowUp,
+        stage: isAwaitingParent ? 'awaitingParent' : unansweredStage,
       };
     }
     case 'event': {

@@ -5,7 +5,7 @@ import { getDatePart } from '../../shared/time/localDateTime';
 import { listUngeneratedDoses } from '../doses/doseGeneration';
 import { isDoseOpen, parseDoseId } from '../doses/doseLog';
 import type { DoseLog } from '../doses/doseLogSchema';
-import { selectDose } from '../doses/doseSelectors';
+import { selectDose, selectRecentDoses } from '../doses/doseSelectors';
 import { selectOccurrence } from '../events/eventSelectors';
 import { type Occurrence, parseOccurrenceId } from '../events/occurrences';
 import type { Medicine } from '../medicines/medicineSchema';
@@ -43,6 +43,12 @@ const findDose = (state: RootState, medicine: Medicine, doseId: string): DoseLog
 export const shouldRemindOf = (state: RootState, { status, medicineId }: Occurrence): boolean =>
   status === 'scheduled' && selectMedicine(state, medicineId)?.status !== 'discontinued';
 
+/** A course needs no refill once its last dose is logged. */
+const hasDosesLeft = (state: RootState, { id, endDate }: Medicine): boolean =>
+  endDate === null ||
+  endDate > state.clock.date ||
+  selectRecentDoses(state, id).some(dose => dose.state === 'pending');
+
 const SUBJECT_FINDERS: Record<NotificationKind, SubjectFinder> = {
   dose: (state, refId) => {
     const medicine = selectMedicine(state, parseDoseId(refId).medicineId);
@@ -59,7 +65,7 @@ const SUBJECT_FINDERS: Record<NotificationKind, SubjectFinder> = {
   },
   lowstock: (state, refId) => {
     const medicine = selectMedicine(state, refId);
-    return medicine?.status === 'active' && isLowStock(medicine)
+    return medicine?.status === 'active' && isLowStock(medicine) && hasDosesLeft(state, medicine)
       ? { kind: 'lowstock', medicine }
       : undefined;
   },

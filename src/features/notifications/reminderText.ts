@@ -30,10 +30,10 @@ export const formatReminder = (
 
   switch (content.kind) {
     case 'dose': {
-      const { amount, unit, scheduledAt, lastTakenAt, isFollowUp } = content;
+      const { amount, unit, scheduledAt, lastTakenAt, stage } = content;
       const sentences = [
         lastTakenAt && t('dose.lastTaken', { when: formatWhen(lastTakenAt, 'inline') }),
-        t(isFollowUp ? 'dose.followUp' : 'dose.due', {
+        t(`dose.${stage}`, {
           amount: formatAmount(amount, unit),
           when: formatWhen(scheduledAt, 'inline'),
         }),

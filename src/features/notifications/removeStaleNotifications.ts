@@ -1,10 +1,12 @@
 import type { RootState } from '../../app/store';
 import type { NotificationSummary, Notifier } from '../../shared/services/Notifier';
-import { selectDose } from '../doses/doseSelectors';
+import { addDaysToDate } from '../../shared/time/localDate';
+import { selectDose, selectLastTakenDose } from '../doses/doseSelectors';
+import { getLastDate } from '../events/occurrences';
 import { getEventReminderIdPrefix } from './eventReminders';
 import { CONFIRMATION_NOTICE_ID_PREFIX, FAILURE_NOTICE_ID_PREFIX } from './notices';
 import { BUDGET_NOTICE_ID_PREFIX } from './planNotifications';
-import { findUnresolvedSubject } from './reminderSubjects';
+import { findUnresolvedSubject, type ReminderSubject } from './reminderSubjects';
 import { isSnooze } from './storedRequests';
 
 const isNoticeStale = (state: RootState, { localId, fireAt }: NotificationSummary): boolean => {
@@ -19,27 +21,40 @@ const isNoticeStale = (state: RootState, { localId, fireAt }: NotificationSummar
   return localId.startsWith(BUDGET_NOTICE_ID_PREFIX);
 };
 
+/** Whether the text of a displayed notification misleads, although its record is unresolved. */
+const isOutdated = (
+  state: RootState,
+  displayed: NotificationSummary,
+  subject: ReminderSubject,
+): boolean => {
+  if (subject.kind === 'dose') {
+    // It cannot mention a dose that was taken after it appeared, and its Take does not ask first.
+    const lastDose = selectLastTakenDose(state, subject.medicine.id);
+    return lastDose !== undefined && lastDose.takenAtMs > Date.parse(displayed.fireAt);
+  }
+  if (subject.kind === 'event') {
+    const hasMoved =
+      !isSnooze(displayed) &&
+      !displayed.localId.startsWith(getEventReminderIdPrefix(subject.occurrence));
+    return hasMoved || getLastDate(subject.occurrence) < addDaysToDate(state.clock.date, -1);
+  }
+  return false;
+};
+
 const removeIfStale = async (
   state: RootState,
   displayed: NotificationSummary,
   notifier: Notifier,
 ): Promise<void> => {
-  const { localId, kind, refId } = displayed;
   const subject = findUnresolvedSubject(state, displayed);
-  if (kind !== 'notice' && !subject) {
-    await notifier.cancelByRef(refId);
-    return;
-  }
-  const hasMoved =
-    subject?.kind === 'event' &&
-    !isSnooze(displayed) &&
-    !localId.startsWith(getEventReminderIdPrefix(subject.occurrence));
-  if (hasMoved || isNoticeStale(state, displayed)) {
-    await notifier.cancel(localId);
+  if (displayed.kind !== 'notice' && !subject) {
+    await notifier.cancelByRef(displayed.refId);
+  } else if (subject ? isOutdated(state, displayed, subject) : isNoticeStale(state, displayed)) {
+    await notifier.cancel(displayed.localId);
   }
 };
 
-/** Removes the displayed notifications whose record is resolved or deleted, or whose event moved. */
+/** Removes the displayed notifications whose record is resolved or deleted, or that are outdated. */
 export const removeStaleNotifications = async (
   state: RootState,
   displayed: NotificationSummary[],

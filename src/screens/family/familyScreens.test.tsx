@@ -223,18 +223,24 @@ describe('the PIN pad', () => {
 
 describe('the parent confirmation', () => {
   const refId = 'cetirizine@2027-03-01T08:00';
-  const openPrompt = () =>
+  const openPrompt = (activeMemberId = LEO.id) =>
     renderApp({
       medicines: [buildMedicine()],
-      settings: { activeMemberId: LEO.id },
+      settings: { activeMemberId },
       device: {
         hasAskedPermission: true,
         deferredActions: [{ actionId: 'take', refId, pressedAt: '2027-03-01T12:00:00.000Z' }],
       },
     });
 
-  test('discards the action without performing it', async () => {
-    const { phone, press } = await openPrompt();
+  test('offers a child no way to discard the action', async () => {
+    await openPrompt();
+
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  });
+
+  test('lets a parent discard the action without performing it', async () => {
+    const { phone, press } = await openPrompt(SAM.id);
 
     await press('Discard');
 

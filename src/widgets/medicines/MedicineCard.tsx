@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectToday } from '../../features/clock/clockSlice';
 import { describeSchedule, formatMedicineName } from '../../features/medicines/describeMedicine';
 import type { Medicine } from '../../features/medicines/medicineSchema';
+import { useSupply } from '../../features/medicines/useSupply';
 import { useAppSelector } from '../../features/store/hooks';
 import { SPACING } from '../../shared/theme/tokens';
 import { useFormatTime } from '../../shared/time/useFormatTime';
@@ -34,7 +35,7 @@ export const MedicineCard = ({ medicine, children }: MedicineCardProps): ReactEl
   const name = formatMedicineName(medicine);
   const schedule = describeSchedule(medicine, useFormatTime());
   const statusBadge = getStatusBadge(medicine, today);
-  const stockBadge = getStockBadge(medicine, today);
+  const stockBadge = getStockBadge(medicine, useSupply(medicine), today);
 
   return (
     <Card testID={`medicine.${medicine.id}`}>

@@ -3,7 +3,7 @@ import { formatDay } from '../../features/localisation/formatDay';
 import { i18n } from '../../features/localisation/i18n';
 import { getMedicinePhase, type MedicinePhase } from '../../features/medicines/medicinePhase';
 import type { Medicine } from '../../features/medicines/medicineSchema';
-import { getSupply, isLowStock } from '../../features/medicines/stock';
+import { isLowStock, type Supply } from '../../features/medicines/stock';
 import { joinDetails } from '../../shared/lib/joinDetails';
 import type { ThemeHue } from '../../shared/theme/themes';
 import type { LocalDate } from '../../shared/time/localDate';
@@ -24,8 +24,7 @@ export const getStatusBadge = (medicine: Medicine, today: LocalDate): MedicineBa
   return { label: t(`phases.${phase}`, { day }), hue: PHASE_HUES[phase] };
 };
 
-const describeSupply = (medicine: Medicine, today: LocalDate): string => {
-  const supply = getSupply(medicine, today);
+const describeSupply = (medicine: Medicine, supply: Supply | null): string => {
   if (!supply || supply.daysLeft === 0) {
     return t('stock.amountLeft', { amount: formatAmount(medicine.stock, medicine.doseUnit) });
   }
@@ -35,7 +34,11 @@ const describeSupply = (medicine: Medicine, today: LocalDate): string => {
 };
 
 /** Returns undefined for a medicine that needs no more stock. */
-export const getStockBadge = (medicine: Medicine, today: LocalDate): MedicineBadge | undefined => {
+export const getStockBadge = (
+  medicine: Medicine,
+  supply: Supply | null,
+  today: LocalDate,
+): MedicineBadge | undefined => {
   if (['finished', 'discontinued'].includes(getMedicinePhase(medicine, today))) {
     return undefined;
   }
@@ -43,6 +46,6 @@ export const getStockBadge = (medicine: Medicine, today: LocalDate): MedicineBad
     return { label: t('stock.empty'), hue: 'danger' };
   }
   return isLowStock(medicine)
-    ? { label: joinDetails(t('stock.low'), describeSupply(medicine, today)), hue: 'warning' }
-    : { label: describeSupply(medicine, today) };
+    ? { label: joinDetails(t('stock.low'), describeSupply(medicine, supply)), hue: 'warning' }
+    : { label: describeSupply(medicine, supply) };
 };

@@ -48,11 +48,13 @@ export const ParentConfirmationPrompt = (): ReactElement => {
         footer={
           <>
             <Button variant="secondary" label={t('deferred.later')} onPress={postponePrompt} />
-            <Button
-              variant="danger"
-              label={t('deferred.discard')}
-              onPress={() => dispatch(discardDeferredActions())}
-            />
+            {isParentActive && (
+              <Button
+                variant="danger"
+                label={t('deferred.discard')}
+                onPress={() => dispatch(discardDeferredActions())}
+              />
+            )}
           </>
         }
       >

@@ -121,7 +121,10 @@ export class FamilyModel {
       return occurrence !== undefined && isAwaited(occurrence);
     }
     if (refId === medicine.id) {
-      return medicine.isActive && medicine.stock <= medicine.fields.threshold;
+      const hasDosesLeft =
+        medicine.fields.endDay > this.clock.today ||
+        medicine.doses.some(({ state }) => state === 'pending');
+      return medicine.isActive && medicine.stock <= medicine.fields.threshold && hasDosesLeft;
     }
     const dose = this.findDose(refId)?.dose;
     return dose

@@ -14,6 +14,7 @@ import { selectOpenPickup } from '../../../features/medicines/medicineSelectors'
 import { adjustStock } from '../../../features/medicines/medicineThunks';
 import { isAsNeeded } from '../../../features/medicines/schedule';
 import { isLowStock } from '../../../features/medicines/stock';
+import { useSupply } from '../../../features/medicines/useSupply';
 import { useAppDispatch, useAppSelector } from '../../../features/store/hooks';
 import { SIZES, SPACING } from '../../../shared/theme/tokens';
 import { Badge } from '../../../shared/ui/Badge';
@@ -38,7 +39,7 @@ export const StockCard = ({ medicine, canEdit, onOpenPickup }: StockCardProps): 
   const dispatch = useAppDispatch();
   const formatDayAndTime = useFormatDayAndTime();
   const depletionText = useDepletionText(medicine);
-  const badge = getStockBadge(medicine, useAppSelector(selectToday));
+  const badge = getStockBadge(medicine, useSupply(medicine), useAppSelector(selectToday));
   const pickup = useAppSelector(state => selectOpenPickup(state, medicine.id));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
