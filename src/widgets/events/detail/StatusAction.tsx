@@ -7,8 +7,10 @@ import { setOccurrenceStatus } from '../../../features/events/eventThunks';
 import { getOccurrenceKey, type Occurrence } from '../../../features/events/occurrences';
 import { selectCanManageFamily } from '../../../features/members/memberSelectors';
 import { useAppDispatch, useAppSelector } from '../../../features/store/hooks';
+import { useDelayedValue } from '../../../shared/lib/useDelayedValue';
 import { Button } from '../../../shared/ui/Button';
 import { Text } from '../../../shared/ui/Text';
+import { DOUBLE_TAP_MS } from '../../doses/tapTiming';
 
 type StatusActionProps = { occurrence: Occurrence };
 
@@ -28,6 +30,8 @@ export const StatusAction = ({ occurrence }: StatusActionProps): ReactElement =>
   const dispatch = useAppDispatch();
   const canManage = useAppSelector(selectCanManageFamily);
   const { status } = occurrence;
+  // The second tap of a double tap would reverse the first, and with it a pickup's stock.
+  const hasJustChanged = useDelayedValue(status, DOUBLE_TAP_MS) !== status;
 
   if (status === 'cancelled' || !canManage) {
     return (
@@ -41,6 +45,7 @@ export const StatusAction = ({ occurrence }: StatusActionProps): ReactElement =>
     <Button
       {...buttonProps}
       label={t(labelKey)}
+      isDisabled={hasJustChanged}
       onPress={() => dispatch(setOccurrenceStatus(getOccurrenceKey(occurrence), newStatus))}
     />
   );
