@@ -38,6 +38,15 @@ test('a pickup reminds as the pharmacy template says', async () => {
   expect(listPendingTimes(phone, key.eventId)).toEqual(['2027-03-02T15:00']);
 });
 
+test('changing a pickup keeps its duration', async () => {
+  const events = [buildEvent({ medicineId: MEDICINE_ID, pickupQty: 30 })];
+  const phone = await openPhoneWithMedicine({}, { events });
+
+  await phone.run(savePickup(MEDICINE_ID, INPUT));
+
+  expect(phone.state.events).toMatchObject([{ start: INPUT.start, end: '2027-03-02T17:00' }]);
+});
+
 test('booking again changes the open pickup', async () => {
   const { phone, key } = await bookPickup();
 

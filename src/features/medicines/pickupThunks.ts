@@ -1,7 +1,11 @@
 import type { AppThunk } from '../../app/store';
 import { createId } from '../../shared/lib/records';
 import { toInstant } from '../../shared/time/instant';
-import { addMinutesToDateTime, getDatePart } from '../../shared/time/localDateTime';
+import {
+  addMinutesToDateTime,
+  countMinutesBetween,
+  getDatePart,
+} from '../../shared/time/localDateTime';
 import { eventsSaved } from '../events/eventActions';
 import type { CalendarEvent } from '../events/eventSchema';
 import type { OccurrenceKey } from '../events/occurrences';
@@ -25,6 +29,11 @@ export const savePickup = (medicineId: string, input: PickupInput): ChangeThunk<
     const state = getState();
     const medicine = requireEditableMedicine(state, medicineId);
     const { pharmacy, start, quantity } = parseInput(pickupInputSchema, input);
+    const openPickup = selectOpenPickup(state, medicineId);
+    const durationMinutes =
+      openPickup && !openPickup.allDay
+        ? countMinutesBetween(openPickup.start, openPickup.end)
+        : PICKUP_DURATION_MINUTES;
     const pickup: CalendarEvent = {
       id: createId(),
       title: i18n.t('notifications:pickupTitle', { medicine: medicine.name }),
@@ -35,9 +44,9 @@ export const savePickup = (medicineId: string, input: PickupInput): ChangeThunk<
       recurrence: null,
       medicineId,
       status: 'scheduled',
-      ...selectOpenPickup(state, medicineId),
+      ...openPickup,
       start,
-      end: addMinutesToDateTime(start, PICKUP_DURATION_MINUTES),
+      end: addMinutesToDateTime(start, durationMinutes),
       allDay: false,
       location: pharmacy,
       pickupQty: quantity,
