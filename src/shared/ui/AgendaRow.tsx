@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { SIZES, SPACING } from '../theme/tokens';
@@ -8,6 +8,7 @@ import { joinLabels } from './joinLabels';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 type AgendaRowProps = {
   time: string;
@@ -28,8 +29,6 @@ type AgendaRowProps = {
 
 const TIME_WIDTH = 58;
 const TEXT_OFFSET = TIME_WIDTH + 1 + SPACING.md;
-/** A narrower window needs the whole width for two buttons. */
-const MIN_INSET_FOOTER_WINDOW_WIDTH = 360;
 
 export const AgendaRow = ({
   time,
@@ -46,7 +45,7 @@ export const AgendaRow = ({
 }: AgendaRowProps): ReactElement => {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const isWide = useWindowDimensions().width >= MIN_INSET_FOOTER_WINDOW_WIDTH;
+  const isWide = !useIsNarrowWindow();
   const content = (
     <>
       {!isLargeText && (

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Period, shiftPeriod } from '../../features/calendar/periods';
 import { formatPeriodTitle } from '../../features/calendar/periodTitle';
@@ -17,6 +17,7 @@ import {
 import { Icon } from '../../shared/ui/Icon';
 import { ScalePressable } from '../../shared/ui/ScalePressable';
 import { Text } from '../../shared/ui/Text';
+import { useIsNarrowWindow } from '../../shared/ui/useIsNarrowWindow';
 import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 import { MonthSheet } from './MonthSheet';
 
@@ -26,8 +27,6 @@ type PeriodTitleProps = {
   onDateChange: (date: LocalDate) => void;
 };
 
-const NARROW_SCREEN_WIDTH = 360;
-
 /** Opens the month chooser. Its accessibility actions are the equivalent of the swipes. */
 export const PeriodTitle = ({
   period,
@@ -36,7 +35,7 @@ export const PeriodTitle = ({
 }: PeriodTitleProps): ReactElement => {
   const { t } = useTranslation('calendar');
   const today = useAppSelector(selectToday);
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = formatPeriodTitle(period, today);
 

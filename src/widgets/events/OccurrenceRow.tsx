@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectToday } from '../../features/clock/clockSlice';
@@ -22,36 +22,35 @@ type OccurrenceRowProps = {
 };
 
 /** An agenda row that opens the Event Detail. */
-export const OccurrenceRow = ({
-  occurrence,
-  isDateShown = false,
-}: OccurrenceRowProps): ReactElement => {
-  const { t } = useTranslation('events');
-  const navigation = useNavigation();
-  const formatTime = useFormatTime();
-  const isLargeText = useIsLargeText();
-  const today = useAppSelector(selectToday);
-  const { title, category, start, allDay, location, status } = occurrence;
-  const { members, hue } = useEventMembers(occurrence.memberIds);
-  const firstDate = getDatePart(start);
-  const lastDate = getLastDate(occurrence);
-  const isMultiDay = lastDate > firstDate;
+export const OccurrenceRow = memo(
+  ({ occurrence, isDateShown = false }: OccurrenceRowProps): ReactElement => {
+    const { t } = useTranslation('events');
+    const navigation = useNavigation();
+    const formatTime = useFormatTime();
+    const isLargeText = useIsLargeText();
+    const today = useAppSelector(selectToday);
+    const { title, category, start, allDay, location, status } = occurrence;
+    const { members, hue } = useEventMembers(occurrence.memberIds);
+    const firstDate = getDatePart(start);
+    const lastDate = getLastDate(occurrence);
+    const isMultiDay = lastDate > firstDate;
 
-  return (
-    <AgendaRow
-      time={allDay ? t('allDay') : formatTime(getTimePart(start))}
-      status={joinDetails(
-        status === 'scheduled' ? t(`categories.${category}`) : t(`statuses.${status}`),
-        isMultiDay
-          ? t('range', { start: formatDay(firstDate, today), end: formatDay(lastDate, today) })
-          : isDateShown && formatDay(firstDate, today),
-      )}
-      statusTone={status === 'done' ? 'success' : 'secondary'}
-      title={title}
-      subtitle={joinDetails(members.map(({ name }) => name).join(', '), location)}
-      isDone={status !== 'scheduled'}
-      trailing={!isLargeText && <IconTile icon={CATEGORY_ICONS[category]} hue={hue} />}
-      onPress={() => navigation.navigate('EventDetail', getOccurrenceKey(occurrence))}
-    />
-  );
-};
+    return (
+      <AgendaRow
+        time={allDay ? t('allDay') : formatTime(getTimePart(start))}
+        status={joinDetails(
+          status === 'scheduled' ? t(`categories.${category}`) : t(`statuses.${status}`),
+          isMultiDay
+            ? t('range', { start: formatDay(firstDate, today), end: formatDay(lastDate, today) })
+            : isDateShown && formatDay(firstDate, today),
+        )}
+        statusTone={status === 'done' ? 'success' : 'secondary'}
+        title={title}
+        subtitle={joinDetails(members.map(({ name }) => name).join(', '), location)}
+        isDone={status !== 'scheduled'}
+        trailing={!isLargeText && <IconTile icon={CATEGORY_ICONS[category]} hue={hue} />}
+        onPress={() => navigation.navigate('EventDetail', getOccurrenceKey(occurrence))}
+      />
+    );
+  },
+);
