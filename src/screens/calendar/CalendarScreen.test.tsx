@@ -133,6 +133,14 @@ describe('doses', () => {
     expect(app.phone.state.medicines[0].stock).toBe(9);
   });
 
+  test('a dose that is not due yet has no Take in the agenda', async () => {
+    await renderApp(DUE_DOSE);
+
+    expect(screen.getAllByRole('button', { name: /^Take / })).toEqual([
+      queryButton('Take Cetirizine, Maya, 08:00'),
+    ]);
+  });
+
   test('a taken dose keeps its position for a moment', async () => {
     const app = await renderApp(DUE_DOSE);
 

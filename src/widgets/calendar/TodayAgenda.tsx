@@ -22,7 +22,7 @@ type TodayAgendaProps = { isHiddenWhenEmpty: boolean };
 
 const renderItem = (item: AgendaItem): ReactElement =>
   'dose' in item ? (
-    <DoseRow key={item.id} dose={item.dose} shouldNameDay />
+    <DoseRow key={item.id} dose={item.dose} shouldNameDay canAnswerEarly={false} />
   ) : (
     <OccurrenceRow key={item.id} occurrence={item.occurrence} />
   );

@@ -32,6 +32,8 @@ type DoseRowProps = {
   dose: DoseLog;
   /** Names the day of a dose that is not today's, for a list that mixes days. */
   shouldNameDay?: boolean;
+  /** By default, a dose that is due later today also has Take and Skip. */
+  canAnswerEarly?: boolean;
   /** By default a press opens the medicine. */
   isPressable?: boolean;
 };
@@ -46,6 +48,7 @@ const MedicineDoseRow = ({
   dose,
   medicine,
   shouldNameDay = false,
+  canAnswerEarly = true,
   isPressable = true,
 }: DoseRowProps & { medicine: Medicine }): ReactElement => {
   const { t } = useTranslation('doses');
@@ -62,7 +65,7 @@ const MedicineDoseRow = ({
   const date = getDatePart(dose.scheduledAt);
   const isDue = dose.scheduledAt <= now;
   const isOpen = isDoseOpen(dose, medicine, now);
-  const hasButtons = isOpen && canLogDoses && date <= today;
+  const hasButtons = isOpen && canLogDoses && (isDue || (canAnswerEarly && date === today));
   const hadButtons = useDelayedValue(hasButtons, ANSWER_FEEDBACK_MS);
   // A row that has just been answered keeps its content, and so its height.
   const isJustAnswered = hadButtons && isAnswered(dose);
