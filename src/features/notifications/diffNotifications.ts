@@ -16,7 +16,7 @@ export type PlanEntry = {
 };
 
 export type NotificationDiff = {
-  /** Pending notifications that the plan lacks, or whose time or text has changed. */
+  /** Notifications that the plan lacks, whose time or text has changed, or that fired early. */
   outdatedIds: string[];
   entries: PlanEntry[];
 };
@@ -38,8 +38,14 @@ export const diffNotifications = (
   const pendingIds = new Set(pending.map(({ localId }) => localId));
   const displayedIds = new Set(displayed.map(({ localId }) => localId));
   const signaturesById = new Map(stored.map(({ localId, signature }) => [localId, signature]));
+  // One that fired while the clock was ahead would later count as delivered at its true time.
+  const earlyIds = plan
+    .filter(({ localId, fireAt }) => displayedIds.has(localId) && fireAt >= dueBefore)
+    .map(({ localId }) => localId);
   const isUpToDate = ({ localId, signature }: PlannedNotification): boolean =>
-    pendingIds.has(localId) && signaturesById.get(localId) === signature;
+    pendingIds.has(localId) &&
+    signaturesById.get(localId) === signature &&
+    !earlyIds.includes(localId);
 
   const createEntry = (planned: PlannedNotification): PlanEntry => {
     const isDue = planned.fireAt < dueBefore;
@@ -56,7 +62,9 @@ export const diffNotifications = (
 
   const upToDateIds = new Set(plan.filter(isUpToDate).map(({ localId }) => localId));
   return {
-    outdatedIds: [...pendingIds].filter(localId => !upToDateIds.has(localId)),
+    outdatedIds: [...new Set([...pendingIds, ...earlyIds])].filter(
+      localId => !upToDateIds.has(localId),
+    ),
     entries: plan.map(createEntry),
   };
 };

@@ -79,3 +79,13 @@ test('reminders that fired while the clock was wrongly ahead are set again', asy
     '2027-03-02T08:00',
   ]);
 });
+
+test('a reminder that fired while the clock was wrongly ahead leaves the tray', async () => {
+  const phone = await openPhoneWithMedicine();
+  await openAppAt(phone, '2027-03-01T09:00');
+  phone.notifier.shouldRejectScheduling = true;
+
+  await openAppAt(phone, '2027-03-01T07:05');
+
+  expect(phone.notifier.displayed).toEqual([]);
+});

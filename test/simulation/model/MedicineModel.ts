@@ -99,8 +99,15 @@ export class MedicineModel {
     for (const dose of this.doses) {
       if (dose.state === 'pending' && this.isExpired(dose)) {
         dose.state = 'missed';
-      } else if (dose.state === 'missed' && this.isActive && this.isAhead(dose)) {
-        dose.state = getDay(dose.time) <= tomorrow ? 'pending' : 'missed';
+      } else if (
+        dose.state === 'missed' &&
+        this.isActive &&
+        this.isAhead(dose) &&
+        getDay(dose.time) <= tomorrow
+      ) {
+        // A dose that is offered again has the current amount.
+        dose.state = 'pending';
+        dose.amount = this.fields.amount;
       }
     }
   }
